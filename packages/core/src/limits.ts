@@ -1,0 +1,23 @@
+/** Every size limit that the app and the API share. `docs/limits.md` lists them for operators. */
+export const LIMITS = {
+  entriesPerAccount: 20_000,
+  changesPerBatch: 500,
+  rowsPerPull: 1_000,
+  setNumberLength: 20,
+  nameLength: 200,
+  notesLength: 1_000,
+  locationLength: 80,
+  tagLength: 30,
+  tagsPerSet: 20,
+  pieces: 1_000_000,
+  quantity: 99,
+  pendingSubmissions: 20,
+  searchLength: 100,
+  searchResults: 30,
+  profilePage: 50,
+  jsonBytes: 64 * 1024,
+  batchBytes: 8 * 1024 * 1024,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  photoSide: 1024,
+} as const;

@@ -1,0 +1,2 @@
+export * from "./bricks";
+export * from "./tokens";
