@@ -1,0 +1,84 @@
+import { fold, searchWords } from "@studshelf/core";
+import type { TextLine } from "../reading/reading";
+import { numberShape, squeeze } from "./spelling";
+
+/** Something on the box that may be a set number. */
+export interface PrintedNumber {
+  shape: string;
+  line: TextLine;
+  /** Whether it has its line to itself, apart from an age, a piece count or "No.". */
+  standsAlone: boolean;
+}
+
+export interface PrintedNumbers {
+  /** By their shape; of two alike, the taller. */
+  numbers: Map<string, PrintedNumber>;
+  /** The number that the box most likely bears as its own, in the catalog or not. */
+  headline: PrintedNumber | undefined;
+  pieceCounts: string[];
+  /** Whether an age or a piece count says that this is a toy's box. */
+  looksLikeBox: boolean;
+}
+
+const PIECES_WORD = "(?:pcs|pzs|pieces|teile|element|stck|片)";
+const PIECES_LABEL = new RegExp(`^${PIECES_WORD}`);
+const PIECE_COUNT = new RegExp(`(\\d+(?:[.,]\\d{3})?)\\+? ?${PIECES_WORD}[a-z/]*`);
+const AGE = /(?<![\w-])(?:ages ?)?\d{1,2}(?:\+|-\d{1,2}(?![\w-]))/;
+const NUMBER_LABEL = /\b(?:no|nr|art|item|set|model)(?![a-z])/g;
+const MAX_PARTS_OF_NUMBER = 3;
+const HEADLINE = /^(?:[1-9]\d{4,5}|[a-z]\w{0,3}\d{4,6}[a-z]?)$/;
+const HEADLINE_CERTAINTY = 0.9;
+/** How far a count may lie from a "pcs" on the next line, in heights of its digits. */
+const LABEL_REACH = 1.5;
+
+/** The lines that hold only a count, with "pcs" on a line of its own beside them. */
+function labelledCounts(lines: readonly TextLine[]): TextLine[] {
+  const labels = lines.filter(({ text }) => PIECES_LABEL.test(fold(text)));
+  return lines.filter(
+    ({ text, x, y, height }) =>
+      /^\d{1,4}$/.test(text) &&
+      labels.some((label) => Math.hypot(label.x - x, label.y - y) < LABEL_REACH * height),
+  );
+}
+
+function withoutLabels({ text }: TextLine): string {
+  const bare = fold(text).replace(AGE, " ").replace(NUMBER_LABEL, " ");
+  // A count too long to be one is the set number and the count run together.
+  return bare.replace(PIECE_COUNT, (_, count: string) => (/\d{6}/.test(count) ? count : " "));
+}
+
+function numbersIn(line: TextLine): PrintedNumber[] {
+  const words = searchWords(withoutLabels(line));
+  const joined = words.flatMap((_, from) =>
+    Array.from({ length: MAX_PARTS_OF_NUMBER }, (_, more) =>
+      words.slice(from, from + more + 1).join(""),
+    ),
+  );
+  const digitRuns = words.flatMap((word) => word.match(/\d+/g) ?? []);
+  const letters = words.join("").length;
+  return [...joined, ...digitRuns]
+    .filter((text) => /\d\d/.test(text))
+    .map((text) => ({ shape: numberShape(text), line, standsAlone: text.length >= letters - 1 }));
+}
+
+export function printedNumbers(lines: readonly TextLine[]): PrintedNumbers {
+  const counts = labelledCounts(lines);
+  const others = lines.filter((line) => !counts.includes(line)).sort((a, b) => a.height - b.height);
+  const numbers = others.flatMap(numbersIn);
+  const alone = numbers.filter(({ standsAlone }) => standsAlone);
+  const pieceCounts = [
+    ...counts.map(({ text }) => text),
+    ...lines.flatMap(({ text }) => fold(text).match(PIECE_COUNT)?.[1]?.replace(/\D/, "") ?? []),
+  ];
+  return {
+    numbers: new Map([...numbers, ...alone].map((number) => [number.shape, number])),
+    headline: alone.findLast(({ shape, line }) => {
+      const text = squeeze(withoutLabels(line));
+      return (
+        line.certainty >= HEADLINE_CERTAINTY && shape.length === text.length && HEADLINE.test(text)
+      );
+    }),
+    pieceCounts,
+    looksLikeBox: pieceCounts.length > 0 || lines.some(({ text }) => AGE.test(fold(text))),
+  };
+}

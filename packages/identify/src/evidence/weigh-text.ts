@@ -1,0 +1,114 @@
+import type { BoxText } from "./box-text";
+import type { KnownSet, KnownSets } from "./known-sets";
+import type { PrintedNumber } from "./printed-numbers";
+import { editsToFind } from "./spelling";
+
+/** How much each finding adds to the logarithm of the odds that the box is this set's. */
+const WEIGHT = {
+  barcode: 16,
+  numberByLength: [0, 0, 0, 2, 4, 6, 6.5, 7.5, 8.5],
+  yearLikeNumber: 2,
+  onlyMainDigits: -0.5,
+  amidOtherText: -1.5,
+  perDoubt: -5,
+  /** A long number misread by no, one or two characters. */
+  nearLongNumber: [6, 4, 2.5],
+  nearShortNumber: 1.5,
+  anotherHeadline: -4.5,
+  perRareNameWord: 2.5,
+  wholeName: 4.5,
+  brandNamed: 2,
+  brandHinted: 1.5,
+  anotherBrand: -4.5,
+  pieces: 2.5,
+  otherPieces: -1,
+  theme: 1,
+  looksLikeBox: 1.2,
+} as const;
+
+const LONG_NUMBER = 8;
+const MIN_LENGTH_OF_NEAR_NUMBER = 5;
+const YEAR = /^(?:19[5-9]|20[0-3])\d$/;
+
+function weighPrinted(printed: PrintedNumber | undefined): number {
+  if (!printed) return 0;
+  const { shape, line, standsAlone } = printed;
+  const byLength = WEIGHT.numberByLength[Math.min(shape.length, LONG_NUMBER)] ?? 0;
+  const weight = YEAR.test(shape) ? WEIGHT.yearLikeNumber : byLength;
+  return weight + (standsAlone ? 0 : WEIGHT.amidOtherText) + (1 - line.certainty) * WEIGHT.perDoubt;
+}
+
+function weighExactNumber({ number, digits, pieces }: KnownSet, { numbers }: BoxText): number {
+  return Math.max(
+    0,
+    weighPrinted(numbers.get(number)),
+    weighPrinted(numbers.get(digits)) + WEIGHT.onlyMainDigits,
+    number.length >= MIN_LENGTH_OF_NEAR_NUMBER ? weighPrinted(numbers.get(number + pieces)) : 0,
+  );
+}
+
+function weighMisreadNumber({ number }: KnownSet, { numbers }: BoxText): number {
+  if (number.length < MIN_LENGTH_OF_NEAR_NUMBER) return 0;
+  let edits = number.length;
+  for (const shape of numbers.keys()) {
+    if (Math.abs(shape.length - number.length) > 2) continue;
+    edits = Math.min(edits, Math.max(editsToFind(number, shape), shape.length - number.length));
+  }
+  if (number.length >= LONG_NUMBER) return WEIGHT.nearLongNumber[edits] ?? 0;
+  return edits <= 1 ? WEIGHT.nearShortNumber : 0;
+}
+
+function weighName({ nameWords }: KnownSet, box: BoxText, catalog: KnownSets): number {
+  const rarityOf = (words: string[]): number =>
+    words.reduce((sum, word) => sum + catalog.rarity(word), 0);
+  const found = rarityOf(nameWords.filter(box.hasWord));
+  if (!found) return 0;
+  const share = found / rarityOf(nameWords);
+  return Math.min(WEIGHT.wholeName, found * WEIGHT.perRareNameWord) * share;
+}
+
+/** Box backs advertise other sets, so a number counts for less beside a taller one. */
+function weighHeadline({ number, digits }: KnownSet, { headline }: BoxText): number {
+  return headline && ![number, digits].includes(headline.shape) ? WEIGHT.anotherHeadline : 0;
+}
+
+function weighBrand({ brandId }: KnownSet, { brandsNamed, brandsHinted }: BoxText): number {
+  if (brandsNamed.has(brandId)) return WEIGHT.brandNamed;
+  if (brandsNamed.size) return WEIGHT.anotherBrand;
+  return brandsHinted.has(brandId) ? WEIGHT.brandHinted : 0;
+}
+
+function weighPieces({ pieces, number }: KnownSet, { pieceCounts, numbers }: BoxText): number {
+  if (!pieces || pieces === number) return 0;
+  const isCounted = pieceCounts.includes(pieces) || pieceCounts.includes(number + pieces);
+  if (isCounted || (pieces.length > 2 && numbers.get(pieces)?.standsAlone)) return WEIGHT.pieces;
+  return pieceCounts.length ? WEIGHT.otherPieces : 0;
+}
+
+/** A quick test, run on every set: whether the box gives any reason to think of this one. */
+export function isMentioned(set: KnownSet, box: BoxText, catalog: KnownSets): boolean {
+  return (
+    hasBarcode(set, box) ||
+    weighExactNumber(set, box) > 0 ||
+    weighName(set, box, catalog) > 1 ||
+    (set.number.length >= LONG_NUMBER && weighMisreadNumber(set, box) > 0)
+  );
+}
+
+function hasBarcode({ barcode }: KnownSet, { barcodes }: BoxText): boolean {
+  return barcode !== undefined && barcodes.has(barcode);
+}
+
+export function weighText(set: KnownSet, box: BoxText, catalog: KnownSets): number {
+  const exactNumber = weighExactNumber(set, box);
+  return (
+    (hasBarcode(set, box) ? WEIGHT.barcode : 0) +
+    Math.max(exactNumber, weighMisreadNumber(set, box)) +
+    (exactNumber && box.looksLikeBox ? WEIGHT.looksLikeBox : 0) +
+    weighHeadline(set, box) +
+    weighName(set, box, catalog) +
+    weighBrand(set, box) +
+    weighPieces(set, box) +
+    (set.theme && box.hasWord(set.theme) ? WEIGHT.theme : 0)
+  );
+}

@@ -1,0 +1,67 @@
+import { Failure } from "@studshelf/core";
+import type { CatalogSource } from "./catalog-source";
+import type { Identification } from "./evidence/verdict";
+import { checkImage, decodeImage } from "./picture";
+import type * as Matcher from "./workers/matcher";
+import { createPool } from "./workers/pool";
+import type * as Reader from "./workers/reader";
+
+export interface Identifier {
+  /** Up to three sets, the likeliest first. Refuses with a `Failure`. */
+  identify(image: Uint8Array): Promise<Identification[]>;
+  close(): Promise<void>;
+}
+
+interface IdentifierOptions {
+  /** How many pictures may be in work or waiting. */
+  capacity?: number;
+}
+
+/** The last in a full queue still gets its answer within the app's 8 seconds. */
+const DEFAULT_CAPACITY = 6;
+const RETRY_AFTER_SECONDS = 5;
+const ONE_THREAD = { minThreads: 1, maxThreads: 1 };
+
+/** Starts no thread and loads no model until the first picture comes. */
+export function createIdentifier(
+  source: CatalogSource,
+  { capacity = DEFAULT_CAPACITY }: IdentifierOptions = {},
+): Identifier {
+  const reader = createPool<typeof Reader>("reader", ONE_THREAD);
+  const matcher = createPool<typeof Matcher>("matcher", ONE_THREAD);
+  const queue = new Set<Promise<unknown>>();
+
+  async function catchUp(): Promise<void> {
+    const after = await matcher.run("learnedUntil");
+    const page = await source.changedSince(after);
+    await matcher.run("learn", { after, page });
+    if (page.more) await catchUp();
+  }
+
+  async function examine(image: Uint8Array): Promise<Identification[]> {
+    const picture = await decodeImage(image);
+    const [reading, brands] = await Promise.all([
+      reader.run("read", picture),
+      source.brands(),
+      catchUp(),
+    ]);
+    return matcher.run("judge", { reading, brands });
+  }
+
+  return {
+    async identify(image) {
+      await checkImage(image);
+      if (queue.size >= capacity) {
+        const message = "Identify is busy. Try again in a moment";
+        throw new Failure("unavailable", message, RETRY_AFTER_SECONDS);
+      }
+      const answer = Promise.allSettled(queue).then(() => examine(image));
+      queue.add(answer);
+      return answer.finally(() => queue.delete(answer));
+    },
+    async close() {
+      await Promise.allSettled(queue);
+      await Promise.all([reader.close(), matcher.close()]);
+    },
+  };
+}
