@@ -17,6 +17,8 @@ interface Rule {
 const { BRAND, BUILD, COST, COUNT, DATE, DESCRIPTION, EACH, ITEM, NAME, NUMBER } = word;
 const { PAID, PIECES, PRICE, PURCHASE, SET, STATUS, paired } = word;
 
+const NO_HEADER = "(?:)";
+
 const findBrand = brandFinder(KNOWN_BRANDS);
 
 const isBrand = (cell: string): boolean => findBrand(cell) !== undefined;
@@ -52,7 +54,7 @@ export const HEADER_RULES: readonly Rule[] = [
     "quantity",
     `${COUNT} ${paired("(?:owned|sets?)", COUNT)} (?:number|num|no)(?:ofsets|owned|ofcopies)`,
   ),
-  rule("quantity", "amount howmany stock instock bestand nombre nb", (cell) => /^\d$/.test(cell)),
+  rule("quantity", "amount howmany stock instock bestand nombre nb", (cell) => cell === "1"),
   rule(
     "price",
     `(?:i|amount|valor)?${PAID}${EACH}? my(?:${PRICE}|${COST}) ek`,
@@ -126,9 +128,10 @@ export const HEADER_RULES: readonly Rule[] = [
 
 /** For what the rules above leave open: headers that only hint, and columns without a header. */
 export const CONTENT_RULES: readonly Rule[] = [
-  rule("setNumber", "(?:numero|number|nummer).* .*(?:number|nummer|nr) (?:)", isNumber),
+  rule("setNumber", `(?:numero|number|nummer).* .*(?:number|nummer|nr) ${NO_HEADER}`, isNumber),
   rule("setNumber", ".*", (cell) => /^\d{5}(?:-\d)?$/.test(cell)),
-  rule("brandId", "(?:)", isBrand),
-  rule("status", "(?:)", isStanding),
-  rule("name", `${NAME}.* (?:)`, isWords),
+  rule("pieces", paired("total", PIECES)),
+  rule("brandId", NO_HEADER, isBrand),
+  rule("status", NO_HEADER, isStanding),
+  rule("name", `${NAME}.* ${NO_HEADER}`, isWords),
 ];

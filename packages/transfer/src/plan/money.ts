@@ -44,9 +44,9 @@ export function readMoney(
     const shared = open.length > 0 ? open.filter((code) => codes.includes(code)) : codes;
     return shared.length > 0 ? shared : open;
   }, ofPrice);
-  if (amount && named.length !== 1) row.remarks.push(named.length ? "sharedSign" : "noCurrency");
-  return {
-    amount,
-    currency: named.includes(usualCurrency) ? usualCurrency : (named[0] ?? usualCurrency),
-  };
+  const currency = named.includes(usualCurrency) ? usualCurrency : (named[0] ?? usualCurrency);
+  if (amount && named.length !== 1) {
+    row.remarks.push(currency === usualCurrency ? "noCurrency" : "sharedSign");
+  }
+  return { amount, currency };
 }
