@@ -2,7 +2,8 @@ import { searchWords } from "@studshelf/core";
 
 /** Text without case, accents, spaces and punctuation: "In-Progress." is `inprogress`. */
 export function keyword(text: string): string {
-  return /^[A-Za-z\d]*$/.test(text) ? text.toLowerCase() : searchWords(text).join("");
+  const isAscii = /^[ -~]*$/.test(text);
+  return isAscii ? text.toLowerCase().replace(/[^a-z\d]/g, "") : searchWords(text).join("");
 }
 
 /** A group that matches any of the patterns, which are given with white space between them. */

@@ -86,11 +86,14 @@ function checked<Fields>(row: Row, schema: z.ZodType<Fields>, fields: Fields): F
   return data ?? row.refuse(issue?.path[0] as ColumnRole, issue?.message ?? "");
 }
 
+// Spreading `set` into these objects would make a large import half as slow again.
 function readOwned(row: Row, set: NamedSet, status: Status, defaults: Defaults): OwnedFields {
   const { amount, currency } = readMoney(row, "price", defaults.currency);
   const tags = row.text("tags").split(row.reading.sheet.layout?.verbatim ? "," : /[,;|]/);
   return checked(row, ownedFieldsSchema, {
-    ...set,
+    brandId: set.brandId,
+    setNumber: set.setNumber,
+    name: set.name,
     pieces: row.count("pieces") ?? 0,
     status,
     quantity: row.count("quantity") ?? (row.tick("owned") || 1),
@@ -113,7 +116,9 @@ function readWish(row: Row, set: NamedSet, defaults: Defaults): WishFields {
   const { amount, currency } = readMoney(row, priceRole, defaults.currency);
   const priority = row.value("priority");
   return checked(row, wishFieldsSchema, {
-    ...set,
+    brandId: set.brandId,
+    setNumber: set.setNumber,
+    name: set.name,
     targetPrice: amount,
     currency,
     priority: priority

@@ -21,6 +21,8 @@ interface Rivalry<Way extends Spelling> {
   roles: readonly ColumnRole[];
   ways: readonly [Way, Way];
   subject: string;
+  /** A quick test that every cell with two readings passes. */
+  mayBeDoubtful: RegExp;
   read(cell: string, way: Way): string | undefined;
   describe(value: string): string;
 }
@@ -29,7 +31,8 @@ const DATES: Rivalry<DateOrder> = {
   roles: DATE_ROLES,
   ways: DATE_ORDERS,
   subject: "whether the day or the month comes first in its dates",
-  read: (cell, order) => (/^\d{4}/.test(cell) ? undefined : readDay(cell, order)),
+  mayBeDoubtful: /^\D*\d\d?\D/,
+  read: readDay,
   describe: (day) => format(parseISO(day), "d MMMM yyyy"),
 };
 
@@ -37,6 +40,7 @@ const PRICES: Rivalry<DecimalMark> = {
   roles: PRICE_ROLES,
   ways: DECIMAL_MARKS,
   subject: "its decimal mark",
+  mayBeDoubtful: /[.,]\d{3}/,
   read: (cell, mark) => readDecimal(splitPrice(cell)?.figure ?? "", mark),
   describe: (amount) =>
     amount.endsWith(".0")
@@ -71,8 +75,9 @@ export function settleSpellings(
   function settle<Way extends Spelling>(rivalry: Rivalry<Way>, usual?: Way): void {
     for (const role of rivalry.roles.filter((mapped) => choices.mapping.includes(mapped))) {
       const column = choices.mapping.indexOf(role);
-      const cells = new Set(sheet.rows.map((row) => row[column]?.trim() ?? ""));
-      const { proven = usual, doubtful } = weigh(cells, rivalry);
+      const cells = sheet.rows.map((row) => row[column]?.trim() ?? "");
+      if (!cells.some((cell) => rivalry.mayBeDoubtful.test(cell))) continue;
+      const { proven = usual, doubtful } = weigh(new Set(cells), rivalry);
       const answer = rivalry.ways.find((way) => way === choices.spellings.get(column));
       spellings.set(role, proven ?? answer);
       if (proven || !doubtful) continue;
