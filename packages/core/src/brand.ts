@@ -4,6 +4,8 @@ import { searchWords } from "./text";
 export const LEGO_ID = "lego";
 export const OTHER_BRAND_ID = "other";
 
+export const UNKNOWN_BRAND = "That brand is not known. Choose another one.";
+
 export const brandIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,59}$/, "Choose a brand");
 
 export const brandSchema = z

@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, lightFormat, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 /** A calendar day, `2026-03-14`. It never passes through a time zone. */

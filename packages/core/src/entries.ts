@@ -90,14 +90,15 @@ export interface FieldsOf {
   wishlist: WishFields;
 }
 
-/** A set or a wish as users see it: an unknown name or piece count is the catalog's. */
-export type Entry<L extends ListName = ListName> = FieldsOf[L] & {
-  id: string;
-  updatedAt: string;
+export interface CatalogJoin {
   catalog: CarriedFacts | null;
   /** The fields whose value is the catalog's and not the user's. */
   inherited?: ("name" | "pieces")[];
-};
+}
+
+/** A set or a wish as users see it: an unknown name or piece count is the catalog's. */
+export type Entry<L extends ListName = ListName> = FieldsOf[L] &
+  CatalogJoin & { id: string; updatedAt: string };
 
 export type OwnedSet = Entry<"owned">;
 export type Wish = Entry<"wishlist">;

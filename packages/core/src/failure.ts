@@ -31,12 +31,15 @@ export const errorReplySchema = z.object({ error: problemSchema });
 
 /** An error whose message is written for the user. The API throws it, and so does its client. */
 export class Failure extends Error {
+  readonly retryAfterSeconds: number | undefined;
+
   constructor(
     readonly code: FailureCode,
     message: string,
-    readonly retryAfterSeconds?: number,
+    details: { cause?: unknown; retryAfterSeconds?: number } = {},
   ) {
-    super(message);
+    super(message, details);
+    this.retryAfterSeconds = details.retryAfterSeconds;
   }
 
   /** Whether the same request may succeed later. */

@@ -14,6 +14,7 @@ export const LIMITS = {
   pendingSubmissions: 20,
   searchLength: 100,
   searchResults: 30,
+  nearNumbers: 5,
   profilePage: 50,
   jsonBytes: 64 * 1024,
   batchBytes: 8 * 1024 * 1024,

@@ -7,6 +7,12 @@ import { userSchema } from "./account";
 import { searchTextSchema } from "./catalog";
 import { listOf, type Routes, uuidParams } from "./route";
 
+/** How many sets and brands the rankings list. */
+export const COMMUNITY_RANKS = 10;
+
+/** Collections that are not shown count toward a set only once it has this many owners. */
+export const OWNERS_TO_COUNT_HIDDEN = 3;
+
 const communityStatsSchema = z.object({
   totalUsers: z.number(),
   setsTracked: z.number(),

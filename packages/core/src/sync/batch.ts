@@ -1,31 +1,37 @@
-import { type BadgeAward, type BadgeCode, newAwards } from "../badges";
+import { UNKNOWN_BRAND } from "../brand";
 import type { ChangeResult } from "../contract/lists";
 import type { FieldsOf, ListName } from "../entries";
 import { describeIssues, Failure } from "../failure";
 import { LIMITS } from "../limits";
-import { countSet, type Tally } from "../tally";
 import { type Change, CLOCK_TOLERANCE_MS, changeSchemas } from "./change";
 import { liveFields, mergeChange, type RowState } from "./merge";
 
 export const ACCOUNT_FULL =
   "Your account is full: it holds up to 20,000 sets and wishes. Delete some to add more.";
 
-/** What a server knows of an account as a batch begins. `applyBatch` keeps `tally` current. */
+/** What a server knows of an account as a batch begins. */
 export interface BatchContext<L extends ListName> {
   list: L;
   rows: ReadonlyMap<string, RowState<L>>;
   entryCount: number;
-  tally: Tally;
-  earned: readonly BadgeCode[];
   currency: string;
   brandIds: ReadonlySet<string>;
   now: number;
+  /** Refuses a change of a deleted row, where it would bring the row back. */
+  liveOnly?: boolean;
+}
+
+/** What one change did to its row, and the stamp of the action that it ends, if it ends one. */
+export interface Step {
+  was?: FieldsOf[ListName];
+  is?: FieldsOf[ListName];
+  endsActionAt?: string;
 }
 
 export interface BatchOutcome<L extends ListName> {
   results: ChangeResult[];
   changed: Map<string, RowState<L>>;
-  awards: BadgeAward[];
+  steps: Step[];
 }
 
 /** A change as it arrived: well-formed, or with the reason why not. */
@@ -45,54 +51,48 @@ export function receiveChanges<L extends ListName>(list: L, sent: unknown[]): Re
   });
 }
 
-/** Merges a batch in order, and judges the badges at the end of each action. */
-export function applyBatch<L extends ListName>(
+export function mergeBatch<L extends ListName>(
   context: BatchContext<L>,
   batch: readonly Received<L>[],
 ): BatchOutcome<L> {
-  const changed = new Map<string, RowState<L>>();
-  const awards: BadgeAward[] = [];
+  const outcome: BatchOutcome<L> = { results: [], changed: new Map(), steps: [] };
   let { entryCount } = context;
-  let actionAt: string | undefined;
+  let lastStamp = new Date(context.now).toISOString();
 
   function merge(change: Change<L>): void {
     if (Date.parse(change.updatedAt) > context.now + CLOCK_TOLERANCE_MS) {
       throw new Failure("clock_ahead", "updatedAt is more than a minute ahead of the server");
     }
     if (change.fields?.brandId && !context.brandIds.has(change.fields.brandId)) {
-      throw new Failure("invalid", "That brand is not known. Choose another one.");
+      throw new Failure("invalid", UNKNOWN_BRAND);
     }
-    const before = changed.get(change.id) ?? context.rows.get(change.id) ?? {};
+    const before = outcome.changed.get(change.id) ?? context.rows.get(change.id) ?? {};
+    const was = liveFields(before);
+    if (context.liveOnly && !was) throw new Failure("not_found", "That set has been deleted.");
     const after = mergeChange(context.list, before, change, context.currency);
-    const [was, is]: (FieldsOf[ListName] | undefined)[] = [liveFields(before), liveFields(after)];
+    const is = liveFields(after);
     if (is && !was && entryCount >= LIMITS.entriesPerAccount) {
       throw new Failure("limit_reached", ACCOUNT_FULL);
     }
-    changed.set(change.id, after);
     entryCount += Number(Boolean(is)) - Number(Boolean(was));
-    if (was && "status" in was) countSet(context.tally, was, -1);
-    if (is && "status" in is) countSet(context.tally, is);
-    actionAt = change.updatedAt;
+    lastStamp = change.updatedAt;
+    outcome.changed.set(change.id, after);
+    outcome.steps.push({ was, is });
   }
 
-  function resultOf(received: Received<L>): ChangeResult {
+  for (const received of batch) {
+    const { id } = received;
     try {
       if (!received.change) throw new Failure("invalid", received.fault);
       merge(received.change);
-      return { id: received.id, ok: true };
+      outcome.results.push({ id, ok: true });
     } catch (error) {
       if (!(error instanceof Failure)) throw error;
-      return { id: received.id, ok: false, error: { code: error.code, message: error.message } };
+      outcome.results.push({ id, ok: false, error: { code: error.code, message: error.message } });
+      // A change that is turned back for its stamp comes again, so its action has not ended.
+      if (error.code === "clock_ahead") continue;
     }
+    if (!received.continues) outcome.steps.push({ endsActionAt: lastStamp });
   }
-
-  const results = batch.map((received) => {
-    const result = resultOf(received);
-    if (actionAt && !received.continues) {
-      const earned = [...context.earned, ...awards.map((award) => award.badgeCode)];
-      awards.push(...newAwards(context.tally, earned, actionAt));
-    }
-    return result;
-  });
-  return { results, changed, awards };
+  return outcome;
 }

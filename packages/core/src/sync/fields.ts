@@ -1,5 +1,12 @@
 import type { CarriedFacts } from "../catalog-set";
-import { BLANK_OWNED, BLANK_WISH, type Entry, type FieldsOf, type ListName } from "../entries";
+import {
+  BLANK_OWNED,
+  BLANK_WISH,
+  type CatalogJoin,
+  type Entry,
+  type FieldsOf,
+  type ListName,
+} from "../entries";
 import { FIELD_GROUPS } from "./stamps";
 
 export const BLANK_FIELDS: { [L in ListName]: Partial<FieldsOf[L]> } = {
@@ -36,8 +43,8 @@ export function changedFields<L extends ListName>(
 export function joinCatalog<Row extends { name: string; pieces?: number }>(
   row: Row,
   catalog: CarriedFacts | null,
-): Row & Pick<Entry, "catalog" | "inherited"> {
-  const joined: Row & Pick<Entry, "catalog" | "inherited"> = { ...row, catalog };
+): Row & CatalogJoin {
+  const joined: Row & CatalogJoin = { ...row, catalog };
   if (catalog && !row.name) {
     joined.name = catalog.name;
     joined.inherited = ["name"];
