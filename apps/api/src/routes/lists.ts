@@ -1,0 +1,73 @@
+import {
+  type Entry,
+  Failure,
+  joinCatalog,
+  LIMITS,
+  type ListName,
+  type listsContract,
+  type PulledPage,
+  type PulledRow,
+  type Reply,
+  receiveChanges,
+  type User,
+} from "@studshelf/core";
+import type { Handlers } from "../http/handlers";
+import type { Parts } from "../parts";
+import type { ChangedRow, Position } from "../stores/lists";
+
+const START: Position = { revision: 0, id: "00000000-0000-0000-0000-000000000000" };
+const CURSOR = /^([\w-]+)\.(\d{1,15})\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
+
+/** A cursor of another generation means nothing here, so its device starts over. */
+function positionOf(cursor: string | undefined, generation: string): Position {
+  if (!cursor) return START;
+  const [, named, revision, id] = CURSOR.exec(cursor) ?? [];
+  if (!id) throw new Failure("invalid", "since: Send a cursor that this API gave");
+  return named === generation ? { revision: Number(revision), id } : START;
+}
+
+function asPulled<L extends ListName>(row: ChangedRow<L>): PulledRow<L> {
+  const { id, fields, updatedAt, stamps, catalog } = row;
+  const entry: Entry<L> = joinCatalog({ ...fields, id, updatedAt }, catalog);
+  return Object.assign(entry, { stamps, catalogSetId: catalog?.id ?? null });
+}
+
+export function listRoutes({ stores: { lists }, brands }: Parts): Handlers<typeof listsContract> {
+  async function push(list: ListName, user: User, changes: unknown[]): Promise<Reply<"pushOwned">> {
+    const batch = receiveChanges(list, changes);
+    const brandIds = await brands.ids(batch.flatMap(({ change }) => change?.fields?.brandId ?? []));
+    const generation = await lists.generation();
+    const results = await lists.push({ user, list, batch, brandIds });
+    return { results, generation, serverTime: new Date().toISOString() };
+  }
+
+  async function pull<L extends ListName>(
+    list: L,
+    user: User,
+    since?: string,
+  ): Promise<PulledPage<L>> {
+    const generation = await lists.generation();
+    const after = positionOf(since, generation);
+    const changed = await lists.changedAfter(user.id, list, after);
+    const page = changed.slice(0, LIMITS.rowsPerPull);
+    const gone = page.filter((row) => !row.live);
+    const last = page.at(-1) ?? after;
+    return {
+      items: page.filter((row) => row.live).map(asPulled),
+      deleted: gone.map((row) => row.id),
+      deletedAt: gone.flatMap((row) => row.deletedAt ?? []),
+      cursor: `${generation}.${last.revision}.${last.id}`,
+      more: changed.length > page.length,
+      generation,
+      serverTime: new Date().toISOString(),
+    };
+  }
+
+  return {
+    pushOwned: ({ user, body }) => push("owned", user, body.changes),
+    pullOwned: ({ user, query }) => pull("owned", user, query.since),
+    pushWishlist: ({ user, body }) => push("wishlist", user, body.changes),
+    pullWishlist: ({ user, query }) => pull("wishlist", user, query.since),
+    badges: async ({ user }) => ({ items: await lists.badges(user.id) }),
+  };
+}
