@@ -8,12 +8,9 @@ try {
   const server = await startServer(settings, log);
   log.info({ url: server.url }, "Listening");
 
-  let closing: Promise<void> | undefined;
-  for (const signal of ["SIGTERM", "SIGINT"]) {
-    process.on(signal, () => {
-      closing ??= server.close().then(() => process.exit(0), exitWith);
-    });
-  }
+  await new Promise((stop) => process.on("SIGTERM", stop).on("SIGINT", stop));
+  await server.close();
+  process.exit(0);
 } catch (error) {
   exitWith(error);
 }

@@ -8,3 +8,8 @@ export const mediaPathSchema = z
 export function thumbnailPath(path: string): string {
   return path.replace(/\.jpg$/, "-thumb.jpg");
 }
+
+/** Whether `photo` is a path on the API, and not a file that is still on a device. */
+export function isUploaded(photo: string): boolean {
+  return photo.startsWith("/media/");
+}

@@ -131,12 +131,9 @@ function brandColor(brandId: string): string {
   return BRAND_COLORS[fixed < 0 ? hash(brandId) % BRAND_COLORS.length : fixed] ?? IVORY;
 }
 
-/** The picture of a set that has no photo: coloured by its brand, shaped by its number. */
-export function drawCover(brandId: string, setNumber: string): Cover {
-  const color = brandColor(brandId);
-  const shape = hash(setNumber.toUpperCase());
+function drawStack(color: string, shape: number, ivoryOnTop: boolean): Cover {
   const stack = STACKS[shape % STACKS.length] ?? [];
-  const ivoryLevel = Math.floor(shape / STACKS.length) % 3 ? stack.length - 1 : -1;
+  const ivoryLevel = ivoryOnTop ? stack.length - 1 : -1;
   const bricks = stack.map(([x, y, width, depth], z) => ({
     x,
     y,
@@ -149,4 +146,15 @@ export function drawCover(brandId: string, setNumber: string): Cover {
     ...drawBricks(bricks),
     ground: [blend(color, palette.canvas, 0.24), blend(color, palette.canvas, 0.09)],
   };
+}
+
+/** The picture of a set that has no photo: coloured by its brand, shaped by its number. */
+export function drawCover(brandId: string, setNumber: string): Cover {
+  const shape = hash(setNumber.toUpperCase());
+  return drawStack(brandColor(brandId), shape, shape % 3 > 0);
+}
+
+/** The app's own mark: an ivory brick on one in the accent colour. */
+export function drawMark(): Cover {
+  return drawStack(palette.accent, 1, true);
 }

@@ -31,7 +31,7 @@ export interface PlannedAction {
   reversal: Edit[];
 }
 
-type Content = Pick<Change, "fields" | "deleted"> & Pick<QueuedEdit, "catalog" | "needsSet">;
+type Content = Pick<Change, "fields" | "deleted"> & Pick<QueuedEdit, "catalog">;
 
 /** What an edit has to tell the server of a row that is `current` now, if anything. */
 function contentOf(
@@ -41,7 +41,7 @@ function contentOf(
   now: string,
 ): Content | undefined {
   const { list } = edit;
-  if (edit.kind === "remove") return current && { deleted: true, needsSet: edit.needsSet };
+  if (edit.kind === "remove") return current && { deleted: true };
   if (edit.kind === "add") {
     // A row that comes back names its blanks too, or its old values would return with it.
     const assumed = isNew ? BLANK_FIELDS[list] : {};
@@ -91,14 +91,14 @@ export function planAction(
   const [queued, steps, reversal]: [QueuedEdit[], Step[], Edit[]] = [[], [], []];
 
   for (const edit of edits) {
-    const { list } = edit;
+    const { list, needsSet } = edit;
     const id = edit.kind === "add" ? (edit.id ?? device.newId()) : edit.entry.id;
     const [base, earlier] = [store.table(list).get(id), waiting[list].get(id) ?? []];
     const was = overlay(list, id, base, earlier);
     const content = contentOf(edit, was, !base && !earlier.length, nowText);
     if (!content) continue;
 
-    const { catalog, needsSet, ...told } = content;
+    const { catalog, ...told } = content;
     const updatedAt = new Date(Math.max(now, latestStamp(base, earlier.at(-1)) + 1)).toISOString();
     const next = {
       list,

@@ -17,10 +17,10 @@ export type NewFields<L extends ListName> = Omit<FieldsOf[L], Optional> & Partia
 type AnyFields = Partial<FieldsOf[ListName]>;
 
 /** What a user does to one row. Several of them make an action, which is saved whole. */
-export type Edit = { list: ListName } & (
+export type Edit = { list: ListName; needsSet?: string } & (
   | { kind: "add"; fields: AnyFields; id?: string; catalog?: CarriedFacts }
   | { kind: "change"; fields: AnyFields; entry: Entry }
-  | { kind: "remove"; entry: Entry; needsSet?: string }
+  | { kind: "remove"; entry: Entry }
 );
 
 const CARRIED_FACTS = carriedFactsSchema.keyof().options;
@@ -48,7 +48,11 @@ export function changing<L extends ListName>(
   return { kind: "change", list, entry, fields };
 }
 
-/** With `needsSet`, the removal is called off if the server refuses that owned set. */
-export function removing<L extends ListName>(list: L, entry: Entry<L>, needsSet?: string): Edit {
-  return { kind: "remove", list, entry, needsSet };
+export function removing<L extends ListName>(list: L, entry: Entry<L>): Edit {
+  return { kind: "remove", list, entry };
+}
+
+/** Calls `edit` off if the server refuses the owned set that comes before it in the action. */
+export function unlessRefused(setId: string, edit: Edit): Edit {
+  return { ...edit, needsSet: setId };
 }

@@ -4,8 +4,8 @@ import type { Store, WaitingPhoto } from "./records";
 export interface PhotoFiles {
   /** Copies a photo in, and returns its name there. */
   keep(uri: string): Promise<string>;
-  /** The photo in the form that an upload takes. */
-  open(file: string): Promise<Blob>;
+  uriOf(file: string): string;
+  asUpload(uri: string): Promise<Blob>;
   remove(file: string): Promise<void>;
 }
 

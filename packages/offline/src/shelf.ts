@@ -1,8 +1,8 @@
-import { type Api, type BadgeAward, LIMITS, type UploadKind } from "@studshelf/core";
+import { type BadgeAward, LIMITS, type UploadKind } from "@studshelf/core";
 import { type Device, type PlannedAction, planAction } from "./action";
 import type { Edit } from "./edits";
 import { latestStamp, queueByRow } from "./overlay";
-import { type PhotoFiles, replacePhoto } from "./photos";
+import { replacePhoto } from "./photos";
 import {
   photoKey,
   type QueuedEdit,
@@ -13,15 +13,14 @@ import {
 } from "./records";
 import { createSignal } from "./signal";
 import { type Snapshot, takeSnapshot } from "./snapshot";
+import type { Link } from "./sync/link";
 import { type SyncScope, syncRound } from "./sync/round";
 import type { KeyValueStorage } from "./vault/root";
 import { openVault } from "./vault/vault";
 
-interface ShelfOptions extends Device {
+interface ShelfOptions extends Device, Pick<Link, "api" | "files" | "onAccount"> {
   accountId: string;
   storage: KeyValueStorage;
-  files: PhotoFiles;
-  api: Api;
 }
 
 export interface Saved {
@@ -41,7 +40,7 @@ export interface Shelf {
   attachPhoto(kind: UploadKind, targetId: string, uri: string): Promise<void>;
   discardPhoto(kind: UploadKind, targetId: string): Promise<void>;
   discardRefused(edits: readonly RefusedEdit[]): Promise<void>;
-  /** One round. Callers take turns, as `startSyncLoop` does. */
+  /** One round. Callers take turns, as `createSyncLoop` does. */
   sync(scope: SyncScope, batchSize?: number): Promise<void>;
   close(): Promise<void>;
   /** Wipes the account's data and waiting photos from the device. */
@@ -53,6 +52,7 @@ export async function openShelf({
   storage,
   files,
   api,
+  onAccount,
   ...device
 }: ShelfOptions): Promise<Shelf> {
   const [changed, edited] = [createSignal(), createSignal()];
@@ -115,7 +115,7 @@ export async function openShelf({
     },
 
     sync: (scope, batchSize = LIMITS.changesPerBatch) =>
-      syncRound({ api, store, files, accepted, batchSize, now: device.now }, scope),
+      syncRound({ api, store, files, onAccount, accepted, batchSize, now: device.now }, scope),
 
     close: store.close,
 

@@ -1,5 +1,5 @@
 import { type CatalogFacts, type CatalogSet, setKey } from "@studshelf/core";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { isAnyOf, upsertRows } from "../db/bulk";
 import { type Db, hold } from "../db/connection";
 import { users } from "../db/schema/accounts";
@@ -44,15 +44,18 @@ async function announce(tx: Db, keys: string[]): Promise<void> {
 }
 
 async function handOverFacts(tx: Db, key: string): Promise<void> {
-  const pieces = sql`coalesce(nullif(${ownedSets.pieces}, 0), ${catalogSets.pieces}, 0)`;
+  const fact = (column: SQLWrapper): SQL =>
+    sql`(select ${column} from ${catalogSets} where ${eq(catalogSets.setKey, key)})`;
   for (const table of [ownedSets, wishes]) {
-    const name = sql`coalesce(nullif(${table.name}, ''), ${catalogSets.name})`;
     await tx
       .update(table)
-      .set(table === ownedSets ? { name, pieces } : { name })
-      .from(catalogSets)
-      .where(and(eq(table.setKey, key), eq(catalogSets.setKey, key)));
+      .set({ name: fact(catalogSets.name) })
+      .where(and(eq(table.setKey, key), eq(table.name, "")));
   }
+  await tx
+    .update(ownedSets)
+    .set({ pieces: sql`coalesce(${fact(catalogSets.pieces)}, 0)` })
+    .where(and(eq(ownedSets.setKey, key), eq(ownedSets.pieces, 0)));
 }
 
 /**

@@ -45,7 +45,9 @@ const providerLoginSchema = z.object({
 
 export type ProviderLogin = z.infer<typeof providerLoginSchema>;
 
-const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: "Session" });
+export const sessionSchema = z
+  .object({ token: z.string(), user: userSchema })
+  .meta({ id: "Session" });
 
 export type Session = z.infer<typeof sessionSchema>;
 

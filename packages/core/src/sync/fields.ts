@@ -3,7 +3,6 @@ import {
   BLANK_OWNED,
   BLANK_WISH,
   type CatalogJoin,
-  type Entry,
   type FieldsOf,
   type ListName,
 } from "../entries";
@@ -57,7 +56,10 @@ export function joinCatalog<Row extends { name: string; pieces?: number }>(
 }
 
 /** The fields as the user entered them: the reverse of `joinCatalog`. */
-export function enteredFields<L extends ListName>(list: L, entry: Entry<L>): FieldsOf[L] {
+export function enteredFields<L extends ListName>(
+  list: L,
+  entry: FieldsOf[L] & Partial<CatalogJoin>,
+): FieldsOf[L] {
   const unknown = pick({ name: "", pieces: 0 }, entry.inherited ?? []);
   return {
     ...pick<FieldsOf[L], keyof FieldsOf[L]>(entry, FIELD_NAMES[list]),

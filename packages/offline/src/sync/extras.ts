@@ -13,12 +13,13 @@ export async function sendReadAlerts({ store, api }: Link): Promise<void> {
   }
 }
 
-/** Runs the retiring-soon check, and fetches the badges and brands. */
-export async function pullExtras({ store, api, now }: Link): Promise<void> {
+/** Runs the retiring-soon check, and fetches the badges, the brands and the account. */
+export async function pullExtras({ store, api, now, onAccount }: Link): Promise<void> {
   const [alerts, badges, brands] = await Promise.all([
     api.checkAlerts({ body: { today: localDay(new Date(now())) } }),
     api.badges(),
     api.brands(),
+    api.account().then(onAccount),
   ]);
   await store.write(() => ({
     readAlerts: alerts.items

@@ -1,4 +1,4 @@
-import type { Api, Change, ChangeResult, ListName } from "@studshelf/core";
+import type { Api, Change, ChangeResult, ListName, User } from "@studshelf/core";
 import type { PhotoFiles } from "../photos";
 import { type QueuedEdit, type Store, syncState, withSyncState } from "../records";
 
@@ -11,6 +11,7 @@ export interface Link {
   store: Store;
   files: PhotoFiles;
   now(): number;
+  onAccount(user: User): Promise<void>;
   /** Edits that the server has accepted. They leave the queue with the pull that follows. */
   accepted: Set<QueuedEdit>;
   batchSize: number;

@@ -14,7 +14,8 @@ export interface SyncLoop {
   request(scope: SyncScope): Promise<SyncStatus>;
   status(): SyncStatus;
   subscribe(listener: () => void): () => void;
-  stop(): void;
+  /** Begins to follow edits, and returns the function that stops it. */
+  start(): () => void;
 }
 
 function retryDelay(failures: number, error: unknown): number {
@@ -25,7 +26,7 @@ function retryDelay(failures: number, error: unknown): number {
 }
 
 /** Runs one round at a time: after each edit, on request, and with backoff after a failure. */
-export function startSyncLoop(shelf: Pick<Shelf, "sync" | "onEdit">): SyncLoop {
+export function createSyncLoop(shelf: Pick<Shelf, "sync" | "onEdit">): SyncLoop {
   const changed = createSignal();
   let status: SyncStatus = "syncing";
   let wanted: SyncScope | undefined;
@@ -68,21 +69,25 @@ export function startSyncLoop(shelf: Pick<Shelf, "sync" | "onEdit">): SyncLoop {
     return status;
   }
 
-  function request(scope: SyncScope): Promise<SyncStatus> {
+  async function request(scope: SyncScope): Promise<SyncStatus> {
+    if (stopped) return status;
     if (wanted !== "everything") wanted = scope;
     running ??= drain();
     return running;
   }
 
-  const stopListening = shelf.onEdit(() => request("edits"));
   return {
     request,
     status: () => status,
     subscribe: changed.subscribe,
-    stop() {
-      stopped = true;
-      clearTimeout(retry);
-      stopListening();
+    start() {
+      stopped = false;
+      const stopListening = shelf.onEdit(() => request("edits"));
+      return () => {
+        stopped = true;
+        clearTimeout(retry);
+        stopListening();
+      };
     },
   };
 }

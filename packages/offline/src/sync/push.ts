@@ -10,12 +10,13 @@ import {
 import { type Link, send } from "./link";
 import { restampQueue } from "./restamp";
 
-/** The oldest edits not yet accepted, for as long as they are of one list. */
+/** The oldest edits not yet accepted, up to one of another list or one that awaits their results. */
 function nextBatch({ store, accepted, batchSize }: Link): QueuedEdit[] {
   const batch: QueuedEdit[] = [];
   for (const edit of store.table("queue").values()) {
     if (accepted.has(edit)) continue;
-    if (batch.length === batchSize || edit.list !== (batch[0] ?? edit).list) break;
+    const [first] = batch;
+    if (first && (batch.length === batchSize || edit.list !== first.list || edit.needsSet)) break;
     batch.push(edit);
   }
   return batch;

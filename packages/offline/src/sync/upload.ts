@@ -23,14 +23,15 @@ async function upload(
   const updatedAt = new Date(Math.min(Date.parse(chosenAt), serverNow)).toISOString();
   try {
     await link.api.uploadPhoto({
-      form: { kind, targetId, updatedAt, file: await link.files.open(file) },
+      form: { kind, targetId, updatedAt, file: await link.files.asUpload(link.files.uriOf(file)) },
     });
   } catch (error) {
     if (!(error instanceof Failure)) throw error;
     if (FOR_GOOD.includes(error.code)) return error.message;
     if (error.code !== "not_found") throw error;
   }
-  // The row gets its photo's path before the local file goes, so the picture never blinks.
+  // The new path arrives before the local file goes, so the picture never blinks.
+  if (kind === "avatar") await link.onAccount(await link.api.account());
   if (kind === "set") await pullList(link, "owned");
   return undefined;
 }
