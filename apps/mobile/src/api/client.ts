@@ -24,7 +24,7 @@ interface AnySent {
   form?: Record<string, string | Blob | undefined>;
 }
 
-const unreachable = (): Failure =>
+export const unreachable = (): Failure =>
   new Failure("unavailable", "Studshelf can't be reached. Check your connection and try again.");
 
 function formData(fields: NonNullable<AnySent["form"]>): FormData {
@@ -55,8 +55,6 @@ export function createApiClient({ baseUrl, token, onSignedOut }: ClientOptions):
         url: route.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params?.[name] ?? "")),
         params: query,
         data: form ? formData(form) : body,
-        // Android's networking needs to be told; each adapter adds the boundary itself.
-        headers: form && { "Content-Type": "multipart/form-data" },
         timeout: route.patienceMs ?? PATIENCE_MS,
       })
       .catch(() => Promise.reject(unreachable()));

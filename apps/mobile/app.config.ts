@@ -1,0 +1,68 @@
+import type { ExpoConfig } from "expo/config";
+import { withGradleProperties } from "expo/config-plugins.js";
+
+const CANVAS = "#0E0F12";
+const BUNDLE_ID = "app.studshelf";
+const CAMERA_USE = "Studshelf uses the camera to identify a set, and to take photos of your sets.";
+
+/** Room for 20,000 entries with the longest notes, in the cache and the queue at once. */
+const STORAGE_MB = "512";
+
+const apiUrl = process.env.API_URL;
+if (!apiUrl || !/^https?:\/\/./.test(apiUrl)) {
+  throw new Error("Set API_URL to your Studshelf server, such as https://api.example.com.");
+}
+
+const config: ExpoConfig = {
+  name: "Studshelf",
+  slug: "studshelf",
+  version: "1.0.0",
+  scheme: "studshelf",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: CANVAS,
+  icon: "./assets/icon.png",
+  extra: { apiUrl: apiUrl.replace(/\/$/, "") },
+  ios: { bundleIdentifier: BUNDLE_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: BUNDLE_ID,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: CANVAS },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  plugins: [
+    "expo-router",
+    [
+      "expo-splash-screen",
+      { image: "./assets/mark.png", imageWidth: 220, backgroundColor: CANVAS },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-camera",
+      // The server reads barcodes, which keeps Google's scanner out of the app.
+      {
+        cameraPermission: CAMERA_USE,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Studshelf opens only the photos that you choose for a set or your profile.",
+        cameraPermission: CAMERA_USE,
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default withGradleProperties(config, (android) => {
+  const key = "AsyncStorage_db_size_in_MB";
+  android.modResults = android.modResults
+    .filter((line) => !("key" in line) || line.key !== key)
+    .concat({ type: "property", key, value: STORAGE_MB });
+  return android;
+});

@@ -1,0 +1,1 @@
+export { AddSetScreen as default } from "@/features/add-set/AddSetScreen";

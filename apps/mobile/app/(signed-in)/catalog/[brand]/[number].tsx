@@ -1,0 +1,1 @@
+export { CatalogSetScreen as default } from "@/features/catalog/CatalogSetScreen";

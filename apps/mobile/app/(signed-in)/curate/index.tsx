@@ -1,0 +1,1 @@
+export { CuratorQueueScreen as default } from "@/features/curation/CuratorQueueScreen";

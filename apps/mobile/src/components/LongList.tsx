@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
+import { Keyboard } from "react-native";
+
+/** FlashList would otherwise hold the old first row in place, and hide a new one above it. */
+const LET_ROWS_MOVE = { disabled: true };
+
+interface Props<Item> extends FlashListProps<Item> {
+  /** Names the search, filter and order. When it changes, the list returns to its top. */
+  view?: string;
+}
+
+export function LongList<Item>({ view, ...props }: Props<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (view) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view]);
+  return (
+    <FlashList
+      ref={list}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={LET_ROWS_MOVE}
+      onScrollBeginDrag={Keyboard.dismiss}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button, type ButtonProps } from "../Button";
+import { layout } from "../layout";
+import { Notice } from "../Notice";
+import type { Form } from "./use-form";
+
+interface Props extends Pick<ButtonProps, "label" | "onPress" | "disabled"> {
+  form: Pick<Form<unknown>, "failure" | "isSubmitting">;
+  /** A second way to submit, beside the main one. */
+  other?: Pick<ButtonProps, "label" | "onPress">;
+}
+
+/** A form's main button, below the reason why its last try failed. */
+export function Submit({ form, other, ...main }: Props): ReactElement {
+  return (
+    <>
+      {form.failure && <Notice tone="danger" text={form.failure} />}
+      <View style={layout.row}>
+        {other && <Button {...other} style={styles.wide} />}
+        <Button look="main" busy={form.isSubmitting} {...main} style={layout.fill} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { flex: 1.8 } });

@@ -1,0 +1,108 @@
+import { type Candidate, CONFIDENT_SCORE } from "@studshelf/core";
+import { corner, palette } from "@studshelf/design";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { Heading } from "@/components/Heading";
+import { LoadingRows } from "@/components/LoadingRows";
+import { OfflineNotice } from "@/components/Notice";
+import { Column } from "@/components/Screen";
+import { Txt } from "@/components/Txt";
+import { useOnline, useServices } from "@/device/services";
+import { useStillHere } from "@/hooks/use-still-here";
+import type { FormOpener } from "../entry-form/opening";
+import { Photo } from "../photos/Photo";
+import { useApi } from "../session/session-context";
+import { HoldingTags } from "../sets/Holding";
+import { SetRow } from "../sets/SetRow";
+import { Viewfinder } from "./Viewfinder";
+
+function Confidence({ of }: { of: Candidate }): ReactElement {
+  return (
+    <View style={styles.confidence}>
+      <Txt kind="strong" tone={of.confidence >= CONFIDENT_SCORE ? "success" : "secondary"}>
+        {Math.round(of.confidence * 100)}%
+      </Txt>
+      <HoldingTags set={of} />
+    </View>
+  );
+}
+
+interface Props {
+  open: FormOpener;
+  /** With the reason, unless it was the user's choice. */
+  onGiveUp(why?: string): void;
+}
+
+export function IdentifyMode({ open, onGiveUp }: Props): ReactElement {
+  const api = useApi();
+  const online = useOnline();
+  const stillHere = useStillHere();
+  const { photoFiles } = useServices();
+  const [attempt, setAttempt] = useState<{ uri: string; candidates?: Candidate[] }>();
+
+  async function identify(uri: string): Promise<void> {
+    setAttempt({ uri });
+    const reply = await photoFiles
+      .asUpload(uri)
+      .then((image) => api.identify({ form: { image } }))
+      .catch(() => undefined);
+    const candidates = reply?.items;
+    if (candidates?.some(({ confidence }) => confidence >= CONFIDENT_SCORE))
+      return setAttempt({ uri, candidates });
+    setAttempt(undefined);
+    const why = reply
+      ? "The photo fits no set in the catalog."
+      : "The server didn't answer in time.";
+    if (stillHere()) onGiveUp(`${why} Look the set up by its number instead.`);
+  }
+
+  if (!attempt) {
+    return (
+      <Column>
+        {online ? (
+          <Viewfinder onPhoto={identify} />
+        ) : (
+          <OfflineNotice text="Identify needs a connection. You can still enter a set by hand." />
+        )}
+      </Column>
+    );
+  }
+  return (
+    <Column>
+      <View style={styles.photo}>
+        <Photo at={attempt.uri} label="Your photo" />
+      </View>
+      <Heading>{attempt.candidates ? "Is it one of these?" : "Looking for your set…"}</Heading>
+      {attempt.candidates ? (
+        <>
+          <View>
+            {attempt.candidates.map((set) => (
+              <SetRow
+                key={set.id}
+                bleed
+                set={set}
+                trailing={<Confidence of={set} />}
+                onPress={() => open.withSet(set)}
+              />
+            ))}
+          </View>
+          <Button label="None of these" onPress={() => onGiveUp()} />
+          <Button look="link" label="Try another photo" onPress={() => setAttempt(undefined)} />
+        </>
+      ) : (
+        <LoadingRows />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    height: 220,
+    borderRadius: corner.large,
+    overflow: "hidden",
+    backgroundColor: palette.well,
+  },
+  confidence: { alignItems: "flex-end" },
+});

@@ -1,0 +1,28 @@
+import type { OwnedSet } from "@studshelf/core";
+import { useCallback, useMemo, useState } from "react";
+
+export interface Selection {
+  /** Nothing while the user is not selecting. */
+  ids: ReadonlySet<string> | undefined;
+  /** Only those that the filters show, so that no action touches a set out of sight. */
+  sets: OwnedSet[];
+  select(sets: readonly OwnedSet[]): void;
+  toggle(id: string): void;
+  end(): void;
+}
+
+export function useSelection(shown: readonly OwnedSet[]): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  return {
+    ids,
+    sets: useMemo(() => (ids ? shown.filter((set) => ids.has(set.id)) : []), [shown, ids]),
+    select: (sets) => setIds(new Set(sets.map((set) => set.id))),
+    toggle: useCallback((id) => {
+      setIds((before) => {
+        const next = new Set(before);
+        return next.delete(id) ? next : next.add(id);
+      });
+    }, []),
+    end: () => setIds(undefined),
+  };
+}
