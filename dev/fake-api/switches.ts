@@ -15,7 +15,6 @@ export function withSwitches(api: Hono<CallerEnv>, { settings, log }: Parts): Ho
   let delayMs = DELAY_MS;
   return new Hono<CallerEnv>()
     .use(cors({ origin: settings.CORS_ORIGINS }))
-    .get("/fake", (c) => c.json({ mode }))
     .post(`/fake/:mode{${FAKE_MODES.join("|")}}`, (c) => {
       mode = c.req.param("mode") as FakeMode;
       delayMs = Number(c.req.query("ms") ?? DELAY_MS);

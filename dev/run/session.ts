@@ -76,7 +76,7 @@ export async function runDev(api: "real" | "fake", front: Front): Promise<void> 
   await addSampleCatalog(backend);
   await addSampleAccounts(backend.parts);
 
-  const expo = spawnExpo(front.expo);
+  const expo = spawnExpo({ ...front.expo, env: { ...front.expo.env, EXPO_PUBLIC_API: api } });
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP", "exit"])
     process.on(signal, () => expo.kill());
   console.log(welcome(front, backend.url));

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Api, Session } from "@studshelf/core";
-import { createApiClient } from "@studshelf/mobile/src/api/client";
+import { createApiClient } from "@studshelf/mobile/api/client";
 import { TEST_PASSWORD } from "../samples/logins";
 import type { MailCatcher } from "../stand-ins/mail-catcher";
 

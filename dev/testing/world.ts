@@ -1,6 +1,6 @@
 import { createLog } from "@studshelf/api/log";
 import { type Api, type CatalogFacts, type CatalogSet, UNKNOWN_FACTS } from "@studshelf/core";
-import { createApiClient } from "@studshelf/mobile/src/api/client";
+import { createApiClient } from "@studshelf/mobile/api/client";
 import { type Backend, startRealBackend } from "../backend/real";
 import { type StandIns, startStandIns } from "../backend/stand-ins";
 import { startFakeBackend } from "../fake-api/start";

@@ -1,0 +1,217 @@
+import { addSampleAccounts } from "../dev/samples/accounts";
+import { addSampleCatalog, daysFromNow } from "../dev/samples/catalog";
+import { TEST_LOGINS, TEST_PASSWORD } from "../dev/samples/logins";
+import { addSets, addWishes } from "../dev/testing/entries";
+import type { Phone } from "./support/phone";
+import { expect, test } from "./support/test";
+
+const LONG_NAME =
+  "The Extraordinarily Large Ocean-Going Research Vessel with Helicopter and Submarine";
+const TABS = ["Collection", "Backlog", "Wishlist", "Stats", "Community"];
+
+/** Controls that are smaller than a thumb, and text that runs off the side of the display. */
+function layoutFaults() {
+  const inFront = (selector: string) =>
+    [...document.querySelectorAll(selector)].filter(
+      (node) => node.checkVisibility() && !node.closest('[aria-hidden="true"]'),
+    );
+  const scrollsSideways = (node: Element | null): boolean =>
+    Boolean(
+      node && (getComputedStyle(node).overflowX === "auto" || scrollsSideways(node.parentElement)),
+    );
+  const small = inFront(
+    "input, textarea, [role=button], [role=radio], [role=tab], [role=switch]",
+  ).filter((node) => {
+    const { offsetWidth, offsetHeight } = node as HTMLElement;
+    return Math.min(offsetWidth, offsetHeight) < 44;
+  });
+  const cut = inFront("[dir=auto]").filter((node) => {
+    const { left, right } = node.getBoundingClientRect();
+    return (left < 0 || right > innerWidth) && !scrollsSideways(node);
+  });
+  return [...small, ...cut].map((node) => node.ariaLabel ?? node.textContent);
+}
+
+/** Checks the screen in front, and leaves a picture of it in the test's folder. */
+async function inspect(phone: Phone, name: string) {
+  await phone.passesAxe();
+  await phone.page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  expect.soft(await phone.page.evaluate(layoutFaults), name).toEqual([]);
+}
+
+async function visit(phone: Phone, name: string, ...taps: (string | RegExp)[]) {
+  await phone.tap(...taps);
+  await inspect(phone, name);
+}
+
+async function walkTabs(phone: Phone, state: string) {
+  for (const tab of TABS) {
+    await phone.tab(tab);
+    await inspect(phone, `${tab.toLowerCase()}-${state}`);
+  }
+}
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 360, height: 640 },
+]) {
+  test.describe(`every screen at ${viewport.width}x${viewport.height}`, () => {
+    test.use({ viewport, permissions: ["camera"], reducedMotion: "reduce" });
+    test.slow();
+    test.beforeAll(async ({ world }) => {
+      await addSampleCatalog(world.backend);
+      await addSampleAccounts(world.backend.parts);
+    });
+    const login = (who: keyof typeof TEST_LOGINS) => ({
+      ...TEST_LOGINS[who],
+      password: TEST_PASSWORD,
+    });
+
+    test("signed out", async ({ newPhone }) => {
+      const phone = await newPhone();
+      await visit(phone, "sign-in", "Sign in");
+      await visit(phone, "reset", "Forgot password?");
+      await visit(phone, "sign-up", "Back", "Create an account");
+      await visit(phone, "code-request", "Back", "Sign in with a code");
+      await phone.fill({ "E-mail": `${viewport.width}@example.com` });
+      await visit(phone, "code", "Send code");
+      await phone.open("/no/such/page");
+      await phone.sees("That link leads nowhere");
+      await inspect(phone, "not-found");
+    });
+
+    test("empty, then offline", async ({ phone }) => {
+      await walkTabs(phone, "empty");
+      await visit(phone, "submissions-empty", "My submissions");
+      await visit(phone, "alerts-empty", "Back", "Alerts");
+      await phone.toggleConnection();
+      await visit(phone, "community-offline", "Back");
+      await visit(phone, "sync-offline", "Offline");
+      await visit(phone, "profile-offline", "Back", "Profile");
+      await phone.tap("Back");
+      await phone.tab("Collection");
+      await phone.tap("Add");
+      for (const mode of ["Search", "Number", "Identify"]) {
+        await phone.choose(mode);
+        await phone.sees("You're offline");
+        await inspect(phone, `${mode.toLowerCase()}-offline`);
+      }
+    });
+
+    test("loading, then failed", async ({ newPhone, user }) => {
+      const phone = await newPhone();
+      let fail = () => {};
+      const failing = new Promise<void>((resolve) => {
+        fail = resolve;
+      });
+      await phone.page.route(/owned-sets|community\/|catalog\//, (route) =>
+        failing.then(() => route.abort()),
+      );
+      await phone.fill({ "E-mail": user.email, Password: user.password });
+      await phone.tap("Sign in");
+      await expect(phone.role("progressbar", "Loading")).toBeVisible();
+      await inspect(phone, "collection-loading");
+      fail();
+      await phone.sees("Not synced yet");
+      await walkTabs(phone, "failed");
+      await phone.page.unrouteAll();
+      await phone.tap("Try again");
+      await expect(phone.figure("Collectors")).toBeVisible();
+    });
+
+    test("a lived-in collection", async ({ newPhone }) => {
+      const phone = await newPhone(login("collector"));
+      await walkTabs(phone, "full");
+      await phone.tab("Backlog");
+      await visit(phone, "backlog-picked", "Spin");
+      await phone.tab("Stats");
+      await visit(phone, "stats-months", "Month before");
+      await phone.button(/^First Set/).scrollIntoViewIfNeeded();
+      await inspect(phone, "stats-badges");
+      await visit(phone, "alerts", /^Alerts/);
+      await visit(phone, "wish", /^Sample Clock Tower/);
+      await phone.tap("Back", "Back");
+      await phone.tab("Collection");
+      await visit(phone, "brand-filter", /^Brand:/);
+      await visit(phone, "selecting", "Close", "Select", "Select all");
+      await visit(phone, "set", "Done", /^Castle Armory/);
+      await visit(phone, "set-form", "Edit");
+      await phone.tap(/^More details/);
+      await visit(phone, "set-form-more", /^Built on:/);
+      await visit(phone, "set-delete", "Delete");
+    });
+
+    test("adding a set, and the account", async ({ newPhone }) => {
+      const phone = await newPhone(login("collector"));
+      await visit(phone, "add", "Add set");
+      await phone.fill({ "Search the catalog": "castle" });
+      await expect(phone.row("Himeji Castle").first()).toBeVisible();
+      await inspect(phone, "search");
+      await phone.row("Himeji Castle").first().click();
+      await inspect(phone, "new-set");
+      await phone.tap("Back");
+      await phone.choose("Identify");
+      await expect(phone.button("Take photo")).toBeEnabled();
+      await inspect(phone, "identify");
+      await phone.choose("Number");
+      await visit(phone, "number", "Look up");
+      await visit(phone, "brand-picker", /^Brand:/);
+      await phone.tap(/^CaDA/);
+      await phone.fill({ "Set number": "61042" });
+      await visit(phone, "missed", "Look up");
+      await visit(phone, "submit", "Submit to catalog");
+      await visit(phone, "profile", "Back", "Back", "Back", "Profile");
+      for (const row of ["Sync", "Import", "Export", "Send feedback", "Delete account"]) {
+        await visit(phone, row.toLowerCase().replace(" ", "-"), row);
+        await phone.tap("Back");
+      }
+    });
+
+    test("community and curation", async ({ newPhone }) => {
+      const phone = await newPhone(login("curator"));
+      await phone.tab("Community");
+      await visit(phone, "curator-queue", /^Curator queue/);
+      await phone.button("Mend").first().click();
+      await inspect(phone, "mend");
+      await phone.tap("Back", "Back");
+      await phone.fill({ "Find a collector": "castle" });
+      await expect(phone.button("Castle Corner")).toBeVisible();
+      await inspect(phone, "collectors");
+      await visit(phone, "public-profile", "Castle Corner");
+      await phone.open("/catalog/lego/10305");
+      await phone.sees("List price");
+      await inspect(phone, "catalog-set");
+    });
+
+    test("long names, large sums and large text", async ({ newPhone, world }) => {
+      const user = await world.signUp({ displayName: "Collector With A Very Long Nam" });
+      const brands = (await user.api.brands()).items.slice(0, 60);
+      const long = {
+        name: LONG_NAME,
+        brandId: "revell-brick-system",
+        setNumber: "AB-1234567890-XYZ-12",
+      };
+      await addSets(
+        user,
+        ...brands.map(({ id }) => ({ brandId: id, price: "600", currency: "DKK" })),
+      );
+      await addSets(user, {
+        ...long,
+        pieces: 999_999,
+        quantity: 99,
+        price: "9999999",
+        location: LONG_NAME.slice(3),
+        notes: LONG_NAME,
+      });
+      await addWishes(user, { ...long, targetPrice: "9999999", retireDate: daysFromNow(60) });
+
+      const phone = await newPhone(user);
+      await phone.enlargeText();
+      await walkTabs(phone, "long");
+      await phone.tab("Collection");
+      await visit(phone, "set-long", /^The Extraordinarily/);
+      await visit(phone, "set-form-long", "Edit");
+      await visit(phone, "profile-long", "Back", "Back", "Profile");
+    });
+  });
+}
