@@ -3,6 +3,8 @@ import { dirname, join } from "node:path";
 import { LEGO_ID } from "@studshelf/core";
 import { type Cells, readTable } from "./table";
 
+export const REBRICKABLE_COLUMNS = ["set_num", "num_parts", "theme_id"];
+
 const NOT_SETS = ["Gear", "Books"];
 
 /** The name of each theme's top-level theme, from the themes file beside the sets. */
@@ -10,7 +12,12 @@ async function topThemes(setsPath: string): Promise<Map<string | undefined, stri
   const folder = dirname(setsPath);
   const file = (await readdir(folder)).find((name) => /themes.*\.csv(\.gz)?$/i.test(name));
   if (!file) throw new Error(`Put Rebrickable's themes.csv beside ${setsPath}.`);
-  const themes = await readTable(join(folder, file), ["parent_id"]);
+  const { columns, rows: themes } = await readTable(join(folder, file), [
+    "id",
+    "name",
+    "parent_id",
+  ]);
+  if (!columns.includes("parent_id")) throw new Error(`${file} is not Rebrickable's themes.csv.`);
   const byId = new Map(themes.map((theme) => [theme.id, theme]));
   const top = (theme: Cells): Cells => {
     const parent = byId.get(theme.parent_id);

@@ -2,8 +2,7 @@ import { fold } from "@studshelf/core";
 import { isExists } from "date-fns/isExists";
 import { anyOf } from "./keyword";
 
-export const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DateOrder = "dayFirst" | "monthFirst";
 
 /** How each month's name begins, in the languages whose headers are known. */
 const MONTHS = [

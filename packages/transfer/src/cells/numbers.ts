@@ -1,4 +1,4 @@
-export const DECIMAL_MARKS = ["point", "comma"] as const;
+const DECIMAL_MARKS = ["point", "comma"] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 const SPELLED_WITH: Record<DecimalMark, RegExp> = {

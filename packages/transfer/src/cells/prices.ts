@@ -63,6 +63,7 @@ export interface PriceCell {
 
 /** Parts `1.174,50 €` into its figure and its currency, or gives nothing if it is no price. */
 export function splitPrice(cell: string): PriceCell | undefined {
+  if (/^\d+(?:[.,]\d+)?$/.test(cell)) return { figure: cell, currencies: [] };
   if (holdsNothing(cell)) return { figure: "", currencies: [] };
   const text = cell.normalize("NFKC").replace(/(\d)[.,:][-–]{1,2}(?!\d)/, "$1");
   const figure =

@@ -30,14 +30,14 @@ export const ROLE_LABELS = {
 
 export type ColumnRole = keyof typeof ROLE_LABELS;
 
-export const PRICE_ROLES = ["price", "targetPrice"] as const;
-export const DATE_ROLES = [
+export const PRICE_ROLES: readonly ColumnRole[] = ["price", "targetPrice"];
+export const DATE_ROLES: readonly ColumnRole[] = [
   "purchaseDate",
   "startedOn",
   "builtOn",
   "retireDate",
   "addedAt",
-] as const;
+];
 
 /** Each column's role, or null where it is left out. Only `extraNote` can be there twice. */
 export type Mapping = readonly (ColumnRole | null)[];

@@ -1,11 +1,8 @@
 import type { Brand, Status } from "@studshelf/core";
-import type { DateOrder } from "../cells/days";
-import type { DecimalMark } from "../cells/numbers";
+import type { Spelling } from "../cells/spelling";
 import type { Collection } from "../collection";
 import type { Mapping } from "../columns/roles";
 import type { Sheet } from "../read/sheet";
-
-export type Spelling = DateOrder | DecimalMark;
 
 /** All that the user can decide about an import. */
 export interface ImportChoices {

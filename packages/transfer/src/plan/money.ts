@@ -1,4 +1,3 @@
-import { DECIMAL_MARKS, readDecimal } from "../cells/numbers";
 import { currenciesOf, splitPrice } from "../cells/prices";
 import { filledWidth } from "../read/sheet";
 import type { Row } from "./row";
@@ -28,8 +27,7 @@ export function readMoney(
     row.refuse(role, "Its decimal comma cuts it in two. Put the price in quotes");
   }
   const amount = figure
-    ? (row.spelled(role, DECIMAL_MARKS, (mark) => readDecimal(figure, mark)) ??
-      row.refuse(role, NOT_AN_AMOUNT))
+    ? (row.reading.readers.get(role)?.read(figure) ?? row.refuse(role, NOT_AN_AMOUNT))
     : null;
 
   const stated = row.value("currency");

@@ -25,13 +25,13 @@ function titleOf(row: Row): string {
 export function readOutcomes(
   sheet: Sheet,
   choices: ImportChoices,
-  { brands, spellings, now }: { brands: BrandReader; spellings: Reading["spellings"]; now: string },
+  { brands, readers, now }: { brands: BrandReader; readers: Reading["readers"]; now: string },
 ): Outcome[] {
   const { mapping, status, currency } = choices;
   const defaults = { status, currency, addedAt: now };
   const reading: Reading = {
     sheet,
-    spellings,
+    readers,
     columnOf: new Map(mapping.flatMap((role, column) => (role ? [[role, column]] : []))),
     headerCurrencies: sheet.columns.map(({ header }) => headerCurrencies(header)),
   };

@@ -33,32 +33,31 @@ export interface ImportPlan {
   obstacle: string | undefined;
 }
 
-function findObstacle(
-  { mapping, brandId }: ImportChoices,
-  questions: readonly SpellingQuestion[],
-  entriesAfter: number,
-): string | undefined {
+/** What keeps every row from being read. */
+function findLack({ mapping, brandId }: ImportChoices): string | undefined {
   if (!mapping.includes("setNumber")) {
     return "No column of set numbers was found. Choose the column that holds them, or name it “set_number” in the file.";
   }
-  if (!mapping.includes("brandId") && !brandId) {
-    return "This file has no brand column. Choose the brand of its sets.";
-  }
-  if (entriesAfter > LIMITS.entriesPerAccount) {
-    const excess = counted(entriesAfter - LIMITS.entriesPerAccount, "row");
-    return `An account holds ${counted(LIMITS.entriesPerAccount, "set")} and wishes. Take ${excess} out, and try again.`;
-  }
-  return questions.find(({ answer }) => !answer)?.message;
+  const hasBrand = brandId || mapping.includes("brandId");
+  return hasBrand ? undefined : "This file has no brand column. Choose the brand of its sets.";
+}
+
+function findExcess(entriesAfter: number): string | undefined {
+  const excess = entriesAfter - LIMITS.entriesPerAccount;
+  if (excess <= 0) return undefined;
+  const room = counted(LIMITS.entriesPerAccount, "set");
+  return `An account holds ${room} and wishes. Take ${counted(excess, "row")} out, and try again.`;
 }
 
 export function planImport(sheet: Sheet, choices: ImportChoices, target: ImportTarget): ImportPlan {
   const { collection, now } = target;
-  const { spellings, questions } = settleSpellings(sheet, choices);
+  const { readers, questions } = settleSpellings(sheet, choices);
+  const unanswered = questions.find(({ column }) => !choices.spellings.has(column));
   const brands = brandReader(target.brands, choices);
-  const isReadable = choices.mapping.includes("setNumber");
-  const outcomes = isReadable
-    ? keepSurplus(readOutcomes(sheet, choices, { brands, spellings, now }), collection)
-    : [];
+  const lack = findLack(choices);
+  const outcomes = lack
+    ? []
+    : keepSurplus(readOutcomes(sheet, choices, { brands, readers, now }), collection);
 
   const entries = outcomes.flatMap((outcome) => (outcome.kind === "added" ? outcome.entry : []));
   const entriesAfter = collection.owned.length + collection.wishlist.length + entries.length;
@@ -75,13 +74,15 @@ export function planImport(sheet: Sheet, choices: ImportChoices, target: ImportT
       .filter((outcome) => outcome.kind === "error")
       .map(({ row, message }) => ({ row, message })),
     preview: outcomes.filter(({ row }) => previewed.includes(row)),
-    notices: isReadable ? writeNotices(sheet, choices, outcomes) : [],
+    notices: lack ? [] : writeNotices(sheet, choices, outcomes),
     questions,
     unknownBrands: brands.unknown(),
     leftOutColumns: sheet.columns.flatMap(({ samples }, column) =>
       samples.length > 0 && !choices.mapping[column] ? column : [],
     ),
-    defaulted: countDefaulted(outcomes),
-    obstacle: findObstacle(choices, questions, entriesAfter),
+    defaulted: lack
+      ? { brand: sheet.rows.length, status: 0, currency: 0 }
+      : countDefaulted(outcomes),
+    obstacle: lack ?? findExcess(entriesAfter) ?? unanswered?.message,
   };
 }

@@ -1,19 +1,19 @@
 import { Failure } from "@studshelf/core";
-import { DATE_ORDERS, namesOneDay, readDay } from "../cells/days";
+import { namesOneDay } from "../cells/days";
 import { holdsNothing } from "../cells/keyword";
 import { readCount } from "../cells/numbers";
+import type { ColumnReader } from "../cells/spelling";
 import { readFlag, readStanding } from "../cells/words";
 import { type ColumnRole, ROLE_LABELS } from "../columns/roles";
 import { unescapeFormula } from "../formulas";
 import type { Cells, Sheet } from "../read/sheet";
 import { quoted } from "../wording";
-import type { Spelling } from "./choices";
 
 /** What the rows of one import share. */
 export interface Reading {
   sheet: Sheet;
   columnOf: ReadonlyMap<ColumnRole, number>;
-  spellings: ReadonlyMap<ColumnRole, Spelling | undefined>;
+  readers: ReadonlyMap<ColumnRole, ColumnReader>;
   /** For each column, the currencies that its header may mean. */
   headerCurrencies: readonly (readonly string[])[];
 }
@@ -84,21 +84,10 @@ export class Row {
     return Number(typeof answer === "string" ? answer === role : answer);
   }
 
-  /** Reads a cell in its column's way, or else in the only way that makes sense of it. */
-  spelled<Way extends Spelling>(
-    role: ColumnRole,
-    [first, second]: readonly [Way, Way],
-    read: (way: Way) => string | undefined,
-  ): string | undefined {
-    return this.reading.spellings.get(role) === second
-      ? (read(second) ?? read(first))
-      : (read(first) ?? read(second));
-  }
-
   day(role: ColumnRole): string | null {
     const cell = this.value(role);
     if (!cell) return null;
-    const day = this.spelled(role, DATE_ORDERS, (order) => readDay(cell, order));
+    const day = this.reading.readers.get(role)?.read(cell);
     if (day) return day;
     if (namesOneDay(cell)) this.refuse(role, "There is no such date");
     this.remarks.push("vagueDate");

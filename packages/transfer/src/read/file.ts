@@ -3,15 +3,13 @@ import { IMPORT_LIMITS } from "../limits";
 import { readCsv } from "./csv";
 import { readJson } from "./json";
 import type { Sheet } from "./sheet";
+import { decodeText, SAVE_AS_CSV } from "./text";
 
 export interface ImportFile {
   name: string;
   size: number;
   bytes(): Promise<Uint8Array>;
 }
-
-const SAVE_AS_CSV =
-  "Open it in your spreadsheet app, save it as “CSV UTF-8”, and choose that file.";
 
 function refuseUnread({ name, size }: ImportFile): void {
   if (/\.(?:xls[xmb]?|ods|numbers)$/i.test(name)) {
@@ -26,21 +24,10 @@ function refuseUnread({ name, size }: ImportFile): void {
   }
 }
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw new Failure(
-      "invalid",
-      `This file is not UTF-8 text: it has another encoding, or is a workbook. ${SAVE_AS_CSV}`,
-    );
-  }
-}
-
 /** Reads a CSV file or a JSON export. Throws a `Failure` that gives the cause and the cure. */
 export async function readImportFile(file: ImportFile): Promise<Sheet> {
   refuseUnread(file);
-  const text = decode(await file.bytes());
+  const text = decodeText(await file.bytes());
   if (!/[^\s,;]/.test(text)) {
     throw new Failure(
       "invalid",

@@ -40,16 +40,18 @@ export async function readRebrickable(
   const rows: Cells[] = [];
   for (const { id, name, destination } of lists) {
     const rowsBefore = rows.length;
+    let total: number | undefined;
     for (let page = 1, more = destination !== "skip"; more; page++) {
       const reply = await readPage(id, page);
-      if (rowsBefore + reply.total > LIMITS.entriesPerAccount) {
+      total ??= reply.total;
+      if (rowsBefore + total > LIMITS.entriesPerAccount) {
         const limit = counted(LIMITS.entriesPerAccount, "set");
         throw new Failure("too_large", `These lists hold more than ${limit}. Skip some of them.`);
       }
       rows.push(...reply.items.map((item) => [...FIELDS.map((field) => item[field]), destination]));
       onProgress?.(rows.length);
       more = reply.more;
-      if (!more && rows.length - rowsBefore !== reply.total) {
+      if (!more && rows.length - rowsBefore !== total) {
         throw new Failure(
           "source_failed",
           `Rebrickable sent only a part of ${quoted(name)}. Try again.`,
