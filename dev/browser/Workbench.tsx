@@ -12,12 +12,21 @@ function toggleOffline({ altKey, code }: KeyboardEvent): void {
   if (altKey && code === "KeyO") setOffline(connection.isOnline());
 }
 
+/** A browser wants a name on the pickers' modal, and their library has no way to give one. */
+function nameModal({ target }: FocusEvent): void {
+  (target as Element)
+    .closest?.("[aria-modal]:not([aria-label])")
+    ?.setAttribute("aria-label", "Choose");
+}
+
 /** The app at a phone's width and, where there is room, the switches beside it. */
 export function Workbench(): ReactElement {
   const { width } = useWindowDimensions();
   useEffect(() => {
-    addEventListener("keydown", toggleOffline, true);
-    return () => removeEventListener("keydown", toggleOffline, true);
+    const listening = new AbortController();
+    addEventListener("keydown", toggleOffline, { capture: true, signal: listening.signal });
+    addEventListener("focusin", nameModal, { signal: listening.signal });
+    return () => listening.abort();
   }, []);
   return (
     <View style={styles.desk}>

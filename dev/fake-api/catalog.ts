@@ -122,5 +122,11 @@ export function memoryIdentifySource(memory: Memory, brands: Brand[]): CatalogSo
       cursor: String(memory.revision),
       more: false,
     }),
+    wholeFeatures: async (setIds) =>
+      new Map(
+        [...memory.catalog.values()].flatMap(({ set, photoFeatures }) =>
+          photoFeatures && setIds.includes(set.id) ? [[set.id, photoFeatures]] : [],
+        ),
+      ),
   };
 }

@@ -6,7 +6,7 @@ import { listRoutes } from "@studshelf/api/routes/lists";
 import { mediaRoutes } from "@studshelf/api/routes/media";
 import { submissionRoutes } from "@studshelf/api/routes/submissions";
 import type { ProfileChanges } from "@studshelf/api/stores/accounts";
-import type { CatalogFacts, Session } from "@studshelf/core";
+import { type CatalogFacts, type Session, setKey } from "@studshelf/core";
 import { drawCastle } from "./castle-picture";
 import { retiringSample } from "./catalog";
 import { asOwned, asWish, spread } from "./collection";
@@ -85,12 +85,14 @@ export async function addSampleAccounts(parts: Parts): Promise<void> {
   if (present.some(Boolean)) return;
 
   const sets = await readStarterSets();
-  const castles = sets.filter((set) => /^(Himeji Castle|Castle Armory)$/.test(set.name));
+  const castles = sets.filter((set) =>
+    ["lumibricks/12011", "mould-king/22006"].includes(setKey(set)),
+  );
   await addAccount(parts, TEST_LOGINS.empty);
   await addAccount(parts, { ...TEST_LOGINS.curator, isCurator: true });
   await addAccount(parts, {
     ...TEST_LOGINS.collector,
-    owned: spread(sets, 32, 0).toSpliced(2, 0, ...castles),
+    owned: spread(sets, 32, 0).toSpliced(4, 0, ...castles),
     wanted: [retiringSample(), ...spread(sets, 4, 40)],
   });
 

@@ -33,7 +33,7 @@ export function asOwned(set: CatalogFacts, at: number): Partial<OwnedFields> {
     pieces: 0,
     status,
     quantity: at % 9 === 4 ? 2 : 1,
-    price: at % 11 === 10 ? null : `${Math.round((set.pieces ?? 0) / 18)}.99`,
+    price: at % 11 === 10 ? null : `${Math.round((set.pieces ?? 0) / (13 + (at % 9)))}.99`,
     currency: at % 13 === 6 ? "USD" : "EUR",
     purchaseDate: daysFromNow(-boughtAgo),
     addedAt: `${daysFromNow(-boughtAgo)}T12:00:00Z`,

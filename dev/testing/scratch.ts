@@ -10,6 +10,7 @@ import { ensureDatabase, runSql } from "../backend/database";
 export interface Scratch {
   env: { DATABASE_URL: string; MEDIA_DIR: string };
   sql(statement: string, values?: unknown[]): Promise<QueryResultRow[]>;
+  recreateDatabase(): Promise<unknown>;
   remove(): Promise<void>;
 }
 
@@ -17,11 +18,13 @@ export async function createScratch(): Promise<Scratch> {
   const name = `studshelf_test_${randomUUID().slice(0, 8)}`;
   const DATABASE_URL = await ensureDatabase(name);
   const MEDIA_DIR = await mkdtemp(join(tmpdir(), "studshelf-media-"));
+  const drop = (): Promise<unknown> => runSql(`drop database ${name} with (force)`);
   return {
     env: { DATABASE_URL, MEDIA_DIR },
     sql: (statement, values) => runSql(statement, values, DATABASE_URL),
+    recreateDatabase: () => drop().then(() => ensureDatabase(name)),
     async remove() {
-      await runSql(`drop database ${name} with (force)`);
+      await drop();
       await rm(MEDIA_DIR, { recursive: true, force: true });
     },
   };

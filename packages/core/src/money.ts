@@ -27,7 +27,7 @@ export const amountSchema = z
   .regex(/^\d{1,10}(\.\d{1,4})?$/, { abort: true, error: "Enter an amount such as 49.99" })
   .overwrite((amount) => fromUnits(toUnits(amount)));
 
-const GROUPED = /^\d{1,3}([., '])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d{1,4})?$/;
+const GROUPED = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d{1,4})?$/;
 const GROUP_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** An amount as typed into a form: `49,99`, `1.174,50`, or blank for unknown. */

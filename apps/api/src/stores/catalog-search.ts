@@ -11,7 +11,7 @@ import {
 } from "@studshelf/core";
 import { and, desc, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
-import { catalogSets, catalogWords } from "../db/schema/catalog";
+import { brands, catalogSets, catalogWords } from "../db/schema/catalog";
 import { catalogSetColumns, isListed } from "./catalog-columns";
 
 /** Each kind of match brings at most this many sets to the ranking, so broad queries stay fast. */
@@ -60,6 +60,8 @@ export function catalogSearch(db: Db): CatalogSearch {
       desc(sql`${searchName} = ${phrase}`),
       desc(has("wholeOwn")),
       desc(has("begunOwn")),
+      sql`cardinality(string_to_array(${searchName}, ' '))`,
+      desc(sql`${catalogSets.brandId} in (select id from ${brands} where is_featured)`),
       sql`length(${searchName})`,
       sql`${catalogSets.year} desc nulls last`,
       catalogSets.setKey,
