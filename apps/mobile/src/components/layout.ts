@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 /** The few arrangements that every screen uses. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: gap.sm },
   wideRow: { flexDirection: "row", alignItems: "center", gap: gap.md },

@@ -18,6 +18,8 @@ export interface PickerOption {
   label: string;
   /** Shown beside the label, and searched with it. */
   note?: string;
+  /** Other names, which show only in a search that they match. */
+  aliases?: readonly string[];
 }
 
 export interface PickerFieldProps extends FieldProps {
@@ -32,6 +34,15 @@ export interface PickerFieldProps extends FieldProps {
 
 const squeezed = (text: string): string => searchWords(text).join("");
 
+function matching(options: readonly PickerOption[], typed: string): PickerOption[] {
+  const fits = (text: string): boolean => squeezed(text).includes(squeezed(typed));
+  return options.flatMap((option) => {
+    if (!typed || fits(option.label + (option.note ?? ""))) return option;
+    const note = option.aliases?.find(fits);
+    return note ? { ...option, note } : [];
+  });
+}
+
 /** Picks one of many. The dropdown's own trigger and rows have no role, so ours stand in them. */
 export function PickerField({
   value,
@@ -45,13 +56,7 @@ export function PickerField({
   const dropdown = useRef<IDropdownRef>(null);
   const [typed, setTyped] = useState("");
   const { top } = useSafeAreaInsets();
-  const fitting = useMemo(
-    () =>
-      options.filter(
-        ({ label, note = "" }) => !typed || squeezed(label + note).includes(squeezed(typed)),
-      ),
-    [options, typed],
-  );
+  const fitting = useMemo(() => matching(options, typed), [options, typed]);
   const close = (): void => dropdown.current?.close();
 
   const open = (): void => dropdown.current?.open();

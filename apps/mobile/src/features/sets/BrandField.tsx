@@ -14,7 +14,7 @@ export function BrandField({ label = "Brand", none, ...field }: Props): ReactEle
     const all = brands.map(({ id, name, aliases }) => ({
       value: id,
       label: name,
-      note: aliases.join(", "),
+      aliases,
     }));
     return none ? [{ value: "", label: none }, ...all] : all;
   }, [brands, none]);

@@ -20,7 +20,7 @@ export function StatusBars({ tally: { byStatus } }: { tally: Tally }): ReactElem
   }));
   return (
     <Card style={layout.wideRow}>
-      <Bars bars={bars} width={136} />
+      <Bars bars={bars} width={132} />
       <View role="group" aria-label="Sets by status" style={layout.fill}>
         {bars.map((bar) => (
           <LegendRow key={bar.name} {...bar} label={bar.name} figure={countOf(bar.value, "set")} />
