@@ -8,6 +8,7 @@ export type SetFacts = Pick<
 
 export interface IndexedSet extends SetFacts {
   withdrawn: boolean;
+  /** Only the first `PHOTO_SUMMARY_BYTES` are kept in memory, so a source may leave off the rest. */
   photoFeatures: Uint8Array | null;
 }
 
@@ -21,4 +22,6 @@ export interface CatalogPage {
 export interface CatalogSource {
   brands(): Promise<readonly Brand[]>;
   changedSince(cursor: string | undefined): Promise<CatalogPage>;
+  /** The whole features of those of a few sets that have a photo, by set. */
+  wholeFeatures?(setIds: string[]): Promise<Map<string, Uint8Array>>;
 }

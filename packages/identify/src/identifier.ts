@@ -1,5 +1,5 @@
 import { Failure } from "@studshelf/core";
-import type { CatalogSource } from "./catalog-source";
+import type { CatalogPage, CatalogSource } from "./catalog-source";
 import type { Identification } from "./evidence/verdict";
 import { checkImage, decodeImage } from "./picture";
 import type * as Matcher from "./workers/matcher";
@@ -32,20 +32,25 @@ export function createIdentifier(
   const queue = new Set<Promise<unknown>>();
 
   async function catchUp(): Promise<void> {
-    const after = await matcher.run("learnedUntil");
-    const page = await source.changedSince(after);
-    await matcher.run("learn", { after, page });
-    if (page.more) await catchUp();
+    let after = await matcher.run("learnedUntil");
+    let page: CatalogPage | undefined = await source.changedSince(after);
+    while (page) {
+      const learning: Promise<void> = matcher.run("learn", { after, page });
+      after = page.cursor;
+      [page] = await Promise.all([page.more ? source.changedSince(after) : undefined, learning]);
+    }
   }
 
   async function examine(image: Uint8Array): Promise<Identification[]> {
     const picture = await decodeImage(image);
-    const [reading, brands] = await Promise.all([
+    const [reading, seen, brands] = await Promise.all([
       reader.run("read", picture),
+      catchUp().then(() => matcher.run("look", picture)),
       source.brands(),
-      catchUp(),
     ]);
-    return matcher.run("judge", { reading, brands });
+    const leads = [...seen.leads, ...(await matcher.run("followText", { reading, brands }))];
+    const photos = (await source.wholeFeatures?.(leads.map(({ setId }) => setId))) ?? new Map();
+    return matcher.run("judge", { reading, brands, sight: seen.sight, leads, photos });
   }
 
   return {
@@ -53,7 +58,7 @@ export function createIdentifier(
       await checkImage(image);
       if (queue.size >= capacity) {
         const message = "Identify is busy. Try again in a moment";
-        throw new Failure("unavailable", message, RETRY_AFTER_SECONDS);
+        throw new Failure("unavailable", message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
       }
       const answer = Promise.allSettled(queue).then(() => examine(image));
       queue.add(answer);

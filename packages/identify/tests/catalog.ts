@@ -10,6 +10,12 @@ export function madeUpSet(brandId, setNumber, name, facts = {}) {
 export function catalogOf(log) {
   return {
     brands: async () => KNOWN_BRANDS,
+    wholeFeatures: async (ids) =>
+      new Map(
+        log
+          .filter((set) => set.photoFeatures && ids.includes(set.id))
+          .map((set) => [set.id, set.photoFeatures]),
+      ),
     async changedSince(cursor) {
       const from = Number(cursor ?? 0);
       const sets = log.slice(from, from + 2);

@@ -26,7 +26,8 @@ const PIECE_COUNT = new RegExp(`(\\d+(?:[.,]\\d{3})?)\\+? ?${PIECES_WORD}[a-z/]*
 const AGE = /(?<![\w-])(?:ages ?)?\d{1,2}(?:\+|-\d{1,2}(?![\w-]))/;
 const NUMBER_LABEL = /\b(?:no|nr|art|item|set|model)(?![a-z])/g;
 const MAX_PARTS_OF_NUMBER = 3;
-const HEADLINE = /^(?:[1-9]\d{4,5}|[a-z]\w{0,3}\d{4,6}[a-z]?)$/;
+/** As in 10305, C61042W and M38-B1101-04. Four digits alone may as well be a year or a count. */
+const HEADLINE = /^(?:[1-9]\d{4,5}|[a-z](?:\d\d[a-z8])?\d{4,6}[a-z]?)$/;
 const HEADLINE_CERTAINTY = 0.9;
 /** How far a count may lie from a "pcs" on the next line, in heights of its digits. */
 const LABEL_REACH = 1.5;

@@ -1,6 +1,8 @@
+import type { PhotoMatch } from "../photos/compare";
 import type { BoxText } from "./box-text";
 import type { KnownSet, KnownSets } from "./known-sets";
-import { isMentioned, weighText } from "./weigh-text";
+import { weighPhoto } from "./weigh-photo";
+import { bearsAnotherNumber, isMentioned, weighText } from "./weigh-text";
 
 export interface Identification {
   catalogSetId: string;
@@ -14,6 +16,8 @@ interface Suspect {
 
 /** The logarithm of the odds for a set before any evidence. */
 const PRIOR = -6;
+/** Boxes of a series look alike, so no likeness outweighs a number that says otherwise. */
+const PHOTO_AGAINST_NUMBER = 6.5;
 const MAX_CANDIDATES = 3;
 const MIN_CONFIDENCE = 0.01;
 /**
@@ -32,12 +36,26 @@ function confidenceIn(suspect: Suspect, suspects: readonly Suspect[]): number {
   return Math.floor(chance * 100) / 100;
 }
 
-export function reachVerdict(catalog: KnownSets, box: BoxText): Identification[] {
-  const suspects = catalog
+function oddsOf(set: KnownSet, box: BoxText, catalog: KnownSets, match?: PhotoMatch): number {
+  const limit = bearsAnotherNumber(set, box) ? PHOTO_AGAINST_NUMBER : Number.POSITIVE_INFINITY;
+  const photoWeight = match ? Math.min(limit, weighPhoto(match, box)) : 0;
+  return Math.exp(PRIOR + weighText(set, box, catalog) + photoWeight);
+}
+
+/** Every set for which anything speaks, the likeliest first. */
+export function rankSuspects(
+  catalog: KnownSets,
+  box: BoxText,
+  matches: ReadonlyMap<string, PhotoMatch>,
+): Suspect[] {
+  return catalog
     .all()
-    .filter((set) => isMentioned(set, box, catalog))
-    .map((set) => ({ set, odds: Math.exp(PRIOR + weighText(set, box, catalog)) }))
+    .filter((set) => matches.get(set.id)?.coverage || isMentioned(set, box, catalog))
+    .map((set) => ({ set, odds: oddsOf(set, box, catalog, matches.get(set.id)) }))
     .sort((a, b) => b.odds - a.odds);
+}
+
+export function verdictOn(suspects: readonly Suspect[]): Identification[] {
   return suspects
     .slice(0, MAX_CANDIDATES)
     .map((suspect) => ({

@@ -1,3 +1,4 @@
+import { sumOf } from "../sum";
 import type { BoxText } from "./box-text";
 import type { KnownSet, KnownSets } from "./known-sets";
 import type { PrintedNumber } from "./printed-numbers";
@@ -12,7 +13,7 @@ const WEIGHT = {
   amidOtherText: -1.5,
   perDoubt: -5,
   /** A long number misread by no, one or two characters. */
-  nearLongNumber: [6, 4, 2.5],
+  nearLongNumber: [6, 3, 1.5],
   nearShortNumber: 1.5,
   anotherHeadline: -4.5,
   perRareNameWord: 2.5,
@@ -28,6 +29,7 @@ const WEIGHT = {
 
 const LONG_NUMBER = 8;
 const MIN_LENGTH_OF_NEAR_NUMBER = 5;
+const MAX_CERTAINTY_OF_MISREADING = 0.94;
 const YEAR = /^(?:19[5-9]|20[0-3])\d$/;
 
 function weighPrinted(printed: PrintedNumber | undefined): number {
@@ -47,11 +49,13 @@ function weighExactNumber({ number, digits, pieces }: KnownSet, { numbers }: Box
   );
 }
 
-function weighMisreadNumber({ number }: KnownSet, { numbers }: BoxText): number {
-  if (number.length < MIN_LENGTH_OF_NEAR_NUMBER) return 0;
+function weighMisreadNumber({ number }: KnownSet, { numbers, headline }: BoxText): number {
+  // A series is numbered in a row, so one off a number that was read clearly is another set.
+  if (headline || number.length < MIN_LENGTH_OF_NEAR_NUMBER) return 0;
   let edits = number.length;
-  for (const shape of numbers.keys()) {
-    if (Math.abs(shape.length - number.length) > 2) continue;
+  for (const { shape, line } of numbers.values()) {
+    if (line.certainty > MAX_CERTAINTY_OF_MISREADING || Math.abs(shape.length - number.length) > 2)
+      continue;
     edits = Math.min(edits, Math.max(editsToFind(number, shape), shape.length - number.length));
   }
   if (number.length >= LONG_NUMBER) return WEIGHT.nearLongNumber[edits] ?? 0;
@@ -59,8 +63,7 @@ function weighMisreadNumber({ number }: KnownSet, { numbers }: BoxText): number 
 }
 
 function weighName({ nameWords }: KnownSet, box: BoxText, catalog: KnownSets): number {
-  const rarityOf = (words: string[]): number =>
-    words.reduce((sum, word) => sum + catalog.rarity(word), 0);
+  const rarityOf = (words: string[]): number => sumOf(words, (word) => catalog.rarity(word));
   const found = rarityOf(nameWords.filter(box.hasWord));
   if (!found) return 0;
   const share = found / rarityOf(nameWords);
@@ -68,8 +71,8 @@ function weighName({ nameWords }: KnownSet, box: BoxText, catalog: KnownSets): n
 }
 
 /** Box backs advertise other sets, so a number counts for less beside a taller one. */
-function weighHeadline({ number, digits }: KnownSet, { headline }: BoxText): number {
-  return headline && ![number, digits].includes(headline.shape) ? WEIGHT.anotherHeadline : 0;
+export function bearsAnotherNumber({ number, digits }: KnownSet, { headline }: BoxText): boolean {
+  return headline !== undefined && ![number, digits].includes(headline.shape);
 }
 
 function weighBrand({ brandId }: KnownSet, { brandsNamed, brandsHinted }: BoxText): number {
@@ -105,7 +108,7 @@ export function weighText(set: KnownSet, box: BoxText, catalog: KnownSets): numb
     (hasBarcode(set, box) ? WEIGHT.barcode : 0) +
     Math.max(exactNumber, weighMisreadNumber(set, box)) +
     (exactNumber && box.looksLikeBox ? WEIGHT.looksLikeBox : 0) +
-    weighHeadline(set, box) +
+    (bearsAnotherNumber(set, box) ? WEIGHT.anotherHeadline : 0) +
     weighName(set, box, catalog) +
     weighBrand(set, box) +
     weighPieces(set, box) +

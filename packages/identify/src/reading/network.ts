@@ -1,5 +1,6 @@
 import { InferenceSession, Tensor } from "onnxruntime-node";
-import type { Mat } from "../opencv";
+import { cv, type Mat, withMats } from "../opencv";
+import { pointIn, type Region } from "./region";
 
 type Network = (input: Tensor) => Promise<Float32Array>;
 
@@ -22,7 +23,7 @@ export async function loadNetwork(path: string): Promise<Network> {
 }
 
 /** PP-OCR takes a blue, a green and a red plane, with values from -1 to 1. */
-export function tensorOf({ data, rows, cols }: Mat): Tensor {
+function tensorOf({ data, rows, cols }: Mat): Tensor {
   const area = rows * cols;
   const planes = new Float32Array(3 * area);
   for (let plane = 0; plane < 3; plane++) {
@@ -31,4 +32,29 @@ export function tensorOf({ data, rows, cols }: Mat): Tensor {
     }
   }
   return new Tensor("float32", planes, [1, 3, rows, cols]);
+}
+
+/** The region, made level and brought to the given size, as a network's input. */
+export function cutOut(
+  image: Mat,
+  region: Region,
+  width: number,
+  height: number,
+  interpolation: number,
+): Tensor {
+  const sourceOf = (column: number, row: number): number[] => {
+    const along = ((column + 0.5) / width - 0.5) * region.length;
+    const across = ((row + 0.5) / height - 0.5) * region.height;
+    return Object.values(pointIn(region, along, across));
+  };
+  const corners = [0, 0, width, 0, 0, height];
+  const sources = [...sourceOf(0, 0), ...sourceOf(width, 0), ...sourceOf(0, height)];
+  return withMats((own) => {
+    const triangle = (points: number[]): Mat => own(cv.matFromArray(3, 1, cv.CV_32FC2, points));
+    const toSource = own(cv.getAffineTransform(triangle(corners), triangle(sources)));
+    const cut = own(new cv.Mat());
+    const method = interpolation | cv.WARP_INVERSE_MAP;
+    cv.warpAffine(image, cut, toSource, new cv.Size(width, height), method, cv.BORDER_REPLICATE);
+    return tensorOf(cut);
+  });
 }

@@ -2,10 +2,29 @@ import type { Brand } from "@studshelf/core";
 import type { CatalogPage } from "../catalog-source";
 import { sortReading } from "../evidence/box-text";
 import { KnownSets } from "../evidence/known-sets";
-import { type Identification, reachVerdict } from "../evidence/verdict";
-import type { Reading } from "../reading/reading";
+import { type Identification, rankSuspects, verdictOn } from "../evidence/verdict";
+import { comparePhotos } from "../photos/compare";
+import { sightOf } from "../photos/extract";
+import type { PhotoFeatures, Sight } from "../photos/features";
+import { decodeFeatures } from "../photos/format";
+import { type Lead, PhotoIndex } from "../photos/photo-index";
+import type { Picture } from "../picture";
+import { quarterTurnsOf, type Reading } from "../reading/reading";
+
+interface Read {
+  reading: Reading;
+  brands: readonly Brand[];
+}
+
+interface Seen {
+  sight: Sight;
+  leads: Lead[];
+}
+
+const LEADS_BY_TEXT = 6;
 
 const knownSets = new KnownSets();
+const photoIndex = new PhotoIndex();
 /** Kept here with what it stands for, so that a thread that replaces a dead one starts over. */
 let cursor: string | undefined;
 
@@ -18,10 +37,30 @@ export function learn({ after, page }: { after: string | undefined; page: Catalo
   for (const set of page.sets) {
     if (set.withdrawn) knownSets.remove(set.id);
     else knownSets.put(set);
+    photoIndex.put(set.id, set.withdrawn ? null : set.photoFeatures);
   }
   cursor = page.cursor ?? cursor;
 }
 
-export function judge(found: { reading: Reading; brands: readonly Brand[] }): Identification[] {
-  return reachVerdict(knownSets, sortReading(found.reading, found.brands));
+export function look(picture: Picture): Seen {
+  const sight = sightOf(picture);
+  return { sight, leads: photoIndex.leadsFor(sight) };
+}
+
+export function followText({ reading, brands }: Read): Lead[] {
+  const turn = quarterTurnsOf(reading);
+  return rankSuspects(knownSets, sortReading(reading, brands), new Map())
+    .slice(0, LEADS_BY_TEXT)
+    .map(({ set }) => ({ setId: set.id, turn }));
+}
+
+export function judge(found: Read & Seen & { photos: Map<string, Uint8Array> }): Identification[] {
+  const { reading, brands, sight, leads } = found;
+  const photos = new Map<string, PhotoFeatures>();
+  for (const [setId, bytes] of found.photos) {
+    const features = decodeFeatures(bytes);
+    if (features) photos.set(setId, features);
+  }
+  const matches = comparePhotos(sight, reading.lines, leads, photos);
+  return verdictOn(rankSuspects(knownSets, sortReading(reading, brands), matches));
 }

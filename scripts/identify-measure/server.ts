@@ -1,0 +1,80 @@
+import { execFile } from "node:child_process";
+import { setTimeout as sleep } from "node:timers/promises";
+import { promisify } from "node:util";
+import { type Brand, type Candidate, type SetIdentity, setKey } from "@studshelf/core";
+import { startMailCatcher } from "../../dev/stand-ins/mail-catcher";
+import { signUp } from "../../dev/testing/collector";
+import { runAdmin, spawnApi } from "../../dev/testing/processes";
+import { freePort, type Scratch } from "../../dev/testing/scratch";
+
+export interface Answer {
+  first: Candidate | undefined;
+  ms: number;
+  /** How long another route took while this picture was in work. */
+  otherRouteMs: number;
+  megabytes: number;
+}
+
+/** The production API in a process of its own, with a catalog to measure against. */
+export interface Server {
+  brands: Brand[];
+  identify(image: Uint8Array): Promise<Answer>;
+  setWithdrawn(set: SetIdentity, withdrawn: boolean): Promise<void>;
+  restart(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Users take turns, so that none reaches the route's rate limit. */
+const USERS = 4;
+const OTHER_ROUTE_AFTER_MS = 100;
+
+async function residentMegabytes(pid: number): Promise<number> {
+  const { stdout } = await promisify(execFile)("ps", ["-o", "rss=", "-p", String(pid)]);
+  return (Number(stdout) * 1024) / 1e6;
+}
+
+async function timed<Result>(work: () => Promise<Result>): Promise<[Result, ms: number]> {
+  const start = performance.now();
+  return [await work(), performance.now() - start];
+}
+
+export async function startServer(
+  scratch: Scratch,
+  catalog: string,
+  photos: string,
+): Promise<Server> {
+  const imported = await runAdmin(["catalog-import", catalog, "--photos", photos], scratch.env);
+  if (imported.code) throw new Error(imported.output);
+
+  const mail = await startMailCatcher();
+  const env = { ...scratch.env, SMTP_URL: mail.url, PORT: await freePort() };
+  let api = await spawnApi(env);
+  const bystander = await signUp(api.url, mail);
+  const users = await Promise.all(Array.from({ length: USERS }, () => signUp(api.url, mail)));
+  let sent = 0;
+
+  return {
+    brands: (await bystander.api.brands()).items,
+    async identify(image) {
+      const user = users[sent++ % USERS] ?? bystander;
+      const [[{ items }, ms], [, otherRouteMs]] = await Promise.all([
+        timed(() => user.api.identify({ form: { image: new Blob([image]) } })),
+        sleep(OTHER_ROUTE_AFTER_MS).then(() => timed(() => bystander.api.brands())),
+      ]);
+      return { first: items[0], ms, otherRouteMs, megabytes: await residentMegabytes(api.pid) };
+    },
+    async setWithdrawn(set, withdrawn) {
+      await scratch.sql(
+        "update catalog_sets set withdrawn = $2, revision = default where set_key = $1",
+        [setKey(set), withdrawn],
+      );
+    },
+    async restart() {
+      await api.stop();
+      api = await spawnApi(env);
+    },
+    async close() {
+      await Promise.all([api.stop(), mail.close()]);
+    },
+  };
+}
