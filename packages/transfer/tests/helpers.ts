@@ -2,7 +2,7 @@ import { KNOWN_BRANDS } from "@studshelf/core";
 import { planImport, readImportFile, suggestChoices } from "../src";
 
 export const NOW = "2026-05-01T10:00:00.000Z";
-export const EMPTY = { owned: [], wishlist: [] };
+const EMPTY = { owned: [], wishlist: [] };
 
 export function read(content, name = "sets.csv") {
   const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;

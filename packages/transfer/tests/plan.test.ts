@@ -56,6 +56,11 @@ test("a number of 500 characters skips its row alone, with a short reason", asyn
   expect(result.errors[0].message).toMatch(/^Set number “9{30}…”: Use at most 20 characters$/);
 });
 
+test("a title, an empty row and a heading do not shift the row numbers", async () => {
+  const { errors } = await plan(["My sets", BRANDED[0], "", "Castles", ...BRANDED.slice(1)]);
+  expect(each(errors, "row")).toEqual([4]);
+});
+
 test("ten rows are previewed, and every error is listed", async () => {
   const { preview, errors } = await planColumn("pieces", Array(25).fill("lots"));
   expect([preview.length, errors.length, errors.at(-1).row]).toEqual([10, 25, 25]);

@@ -83,7 +83,7 @@ export function factsReader(
       estValue: estValue(cells),
       valueCurrency: currencyOf(cells.est_value, cells.value_currency),
       valueDate: valueDate(cells),
-      ean: readCell(cells.ean, (ean) => ean.replace(/\.0$| /g, "")),
+      ean: readCell(cells.ean, (ean) => ean.replace(/\.0$|[\s.,]/g, "")),
     });
     const fault = (fact: keyof CatalogFacts, message = ""): string =>
       `${FACT_COLUMNS[fact]} "${(cells[FACT_COLUMNS[fact]] ?? "").slice(0, 40)}": ${message}`;

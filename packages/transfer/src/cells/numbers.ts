@@ -10,9 +10,9 @@ const AMOUNT_DECIMALS = 4;
 
 /** `1.174,50` as `1174.50`, or nothing if the figure cannot have been written with that mark. */
 export function readDecimal(figure: string, mark: DecimalMark): string | undefined {
-  const [, grouped, fraction = "", exponent = ""] = SPELLED_WITH[mark].exec(figure) ?? [];
-  if (!grouped && !fraction) return undefined;
-  const plain = `${grouped?.replace(/\D/g, "") || 0}.${fraction || 0}`;
+  const [, grouped = "", fraction = "", exponent = ""] = SPELLED_WITH[mark].exec(figure) ?? [];
+  if (!(grouped || fraction) || (exponent && /\D/.test(grouped))) return undefined;
+  const plain = `${grouped.replace(/\D/g, "") || 0}.${fraction || 0}`;
   // Only a spreadsheet's floating point gives exponents and long fractions.
   const isFloat = exponent !== "" || fraction.length > AMOUNT_DECIMALS;
   return isFloat ? Number(plain + exponent).toFixed(AMOUNT_DECIMALS) : plain;

@@ -52,7 +52,8 @@ export function currenciesOf(sign: string): readonly string[] {
 }
 
 const FREE = keywords(`
-  free gift gifted present gwp gratis geschenkt? kostenlos cadeau offert gratuit regalo oferta presente gave prezent
+  free gift gifted present gwp gratis geschenkt? kostenlos cadeau offert gratuit regalo oferta
+  presente gave prezent
 `);
 
 export interface PriceCell {

@@ -5,31 +5,34 @@ import { anyOf, keyword, keywords } from "./keyword";
 export type Standing = Status | "owned" | "wanted" | "gone";
 
 const BUILT = anyOf(`
-  built assembled complete completed finished done display displayed ondisplay
-  gebaut aufgebaut zusammengebaut fertig ausgestellt montee? construite? terminee? assemblee? exposee?
-  montad[oa] armad[oa] construid[oa] terminad[oa] concluid[oa] montat[oa] costruit[oa] completat[oa]
-  gebouwd opgebouwd klaar bygget samlet byggd zbudowany zlozony postaveno koottu
+  built assembled complete completed finished done display displayed ondisplay gebaut aufgebaut
+  zusammengebaut fertig ausgestellt montee? construite? terminee? assemblee? exposee? montad[oa]
+  armad[oa] construid[oa] terminad[oa] concluid[oa] montat[oa] costruit[oa] completat[oa] gebouwd
+  opgebouwd klaar bygget samlet byggd zbudowany zlozony postaveno koottu
 `);
 
 const STANDINGS: readonly (readonly [Standing, RegExp])[] = [
   [
     "backlog",
     keywords(`
-      (?:in)?backlog (?:un|not|notyet|never|tobe|nicht|nochnicht|non|pas|no|nao|niet|ikke|inte|o|nie)${BUILT}
-      (?:new|factory|still)?sealed (?:brand)?new (?:new|still)?inbox (?:still)?boxed unopened b?nib [mn]isb bnisb
-      tobuild todo notstarted waiting queued? (?:pre)?ordered stored (?:in)?storage disassembled dismantled takenapart
-      neu (?:neu)?ovp versiegelt ungeoffnet zerlegt abgebaut bestellt neuf scellee? amonter demontee?
-      nuevo sellado precintado sin(?:montar|armar|abrir) pendiente desmontado novo selado lacrado pormontar
-      nuovo sigillato damontare smontato nieuw geseald ongeopend ny uabnet ooppnad nowy
+      (?:in)?backlog
+      (?:un|not|notyet|never|tobe|nicht|nochnicht|non|pas|no|nao|niet|ikke|inte|o|nie)${BUILT}
+      (?:new|factory|still)?sealed (?:brand)?new (?:new|still)?inbox (?:still)?boxed unopened b?nib
+      [mn]isb bnisb tobuild todo notstarted waiting queued? (?:pre)?ordered stored (?:in)?storage
+      disassembled dismantled takenapart neu (?:neu)?ovp versiegelt ungeoffnet zerlegt abgebaut
+      bestellt neuf scellee? amonter demontee? nuevo sellado precintado sin(?:montar|armar|abrir)
+      pendiente desmontado novo selado lacrado pormontar nuovo sigillato damontare smontato nieuw
+      geseald ongeopend ny uabnet ooppnad nowy
     `),
   ],
   [
     "in_progress",
     keywords(`
-      (?:build|work)?inprogress wip (?:currently)?building beingbuilt started ongoing underway underconstruction
-      (?:half|part|partly|partially|teilweise)${BUILT} imbau imaufbau inarbeit inbearbeitung angefangen begonnen
-      encours(?:demontage)? encurso enprogreso enproceso enconstruccion emandamento emconstrucao emmontagem
-      incorso incostruzione bezig inaanbouw igang pagar pagaende wtrakcie(?:budowy)? wbudowie kesken
+      (?:build|work)?inprogress wip (?:currently)?building beingbuilt started ongoing underway
+      underconstruction (?:half|part|partly|partially|teilweise)${BUILT} imbau imaufbau inarbeit
+      inbearbeitung angefangen begonnen encours(?:demontage)? encurso enprogreso enproceso
+      enconstruccion emandamento emconstrucao emmontagem incorso incostruzione bezig inaanbouw igang
+      pagar pagaende wtrakcie(?:budowy)? wbudowie kesken
     `),
   ],
   ["built", keywords(`(?:fully|already)?${BUILT}(?:(?:and)?${BUILT})?`)],
@@ -37,15 +40,15 @@ const STANDINGS: readonly (readonly [Standing, RegExp])[] = [
     "wanted",
     keywords(`
       (?:on)?wish(?:list|listed|ed)? want(?:ed|list|tobuy)? tobuy wunsch(?:liste|zettel)? gesucht
-      (?:listede)?souhaits? (?:listade)?dese[oj]o?s? deseado (?:listadei)?desideri verlanglijst(?:je)? wenslijst
-      onskelist[ae] listazyczen
+      (?:listede)?souhaits? (?:listade)?dese[oj]o?s? deseado (?:listadei)?desideri
+      verlanglijst(?:je)? wenslijst onskelist[ae] listazyczen
     `),
   ],
   [
     "gone",
     keywords(`
-      sold traded returned givenaway gaveaway notowned verkauft verschenkt vendue? vendid[oa] vendut[oa]
-      verkocht solgt sald sprzedany
+      sold traded returned givenaway gaveaway notowned verkauft verschenkt vendue? vendid[oa]
+      vendut[oa] verkocht solgt sald sprzedany
     `),
   ],
   [

@@ -53,7 +53,10 @@ const signature = (...headers: string[]): RegExp[] => headers.map(keywords);
 const SIGNATURES: readonly (readonly [Layout, RegExp[]])[] = [
   [STUDSHELF, signature("brand", "setnumber", "list", "targetprice", "addedat")],
   [REBRICKABLE, signature("setnumber", "includes?spares inventory(?:ver|version|id)")],
-  [BRICKSET, signature("number", "theme", "subtheme", "u[ks](?:retail)?price rrp(?:gbp|usd)")],
+  [
+    BRICKSET,
+    signature("number", "theme", "subtheme", "u[ks](?:retail)?price rrp(?:gbp|usd) qtyownednew"),
+  ],
   [BRICKSET, signature("collectionid", "setnumber", "dateacquired")],
   [BRICKECONOMY, signature("number", "theme", "subtheme", "retail", "owned paid")],
 ];

@@ -18,15 +18,18 @@ export const ITEM = anyOf(`
 `);
 
 export const NUMBER = anyOf(`
-  number num nr no n nbr nummer numero numer cislo code codigo codice kod ref reference referencia sku номер артикул
+  number num nr no n nbr nummer numero numer cislo code codigo codice kod ref reference referencia
+  sku номер артикул
 `);
 
 export const NAME = anyOf(`
-  name title nom nome nombre naam navn namn nazwa nazev nimi titel titre titulo titolo bezeichnung название
+  name title nom nome nombre naam navn namn nazwa nazev nimi titel titre titulo titolo bezeichnung
+  название
 `);
 
 export const DESCRIPTION = anyOf(`
-  description desc beschreibung descripcion descricao descrizione designation omschrijving beskrivelse beskrivning opis
+  description desc beschreibung descripcion descricao descrizione designation omschrijving
+  beskrivelse beskrivning opis
 `);
 
 export const BRAND = anyOf(`
@@ -35,13 +38,15 @@ export const BRAND = anyOf(`
 `);
 
 export const PIECES = anyOf(`
-  pieces? pcs parts? bricks? elements (?:einzel|bau)?teilen? steinen? piezas pecas pezzi stenen steentjes stukjes
-  onderdelen dele[r]? delar bitar brikker klodser elementy elementow klockow dilku dilky osat детали
+  pieces? pcs parts? bricks? elements (?:einzel|bau)?teilen? steinen? piezas pecas pezzi stenen
+  steentjes stukjes onderdelen dele[r]? delar bitar brikker klodser elementy elementow klockow dilku
+  dilky osat детали
 `);
 
 export const COUNT = anyOf(`
-  quantity qty qnt count copies units anzahl anz menge stuck(?:zahl)? stk quantite qte cantidad quantidade qtde?
-  unidades quantita aantal antal antall ilosc liczba sztuk pocet maara kpl количество
+  quantity qty qnt count copies units anzahl anz menge stuck(?:zahl)? stk quantite qte cantidad
+  quantidade qtde? unidades quantita aantal antal antall ilosc liczba sztuk pocet maara kpl
+  количество
 `);
 
 export const PRICE = anyOf("price preis prix precio preco prezzo prijs pris cena hinta цена");
@@ -53,9 +58,9 @@ export const PAID = anyOf(`
 `);
 
 export const PURCHASE = anyOf(`
-  purchased? purchasing purc buy buying bought acquired acquisition order(?:ed)? (?:ein)?kauf gekauft anschaffung
-  erworben achat achete compra comprado adquisicion aquisicao acquisto aankoop aanschaf gekocht kob kjop (?:in)?kop
-  zakupu nakupu osto
+  purchased? purchasing purc buy buying bought acquired acquisition order(?:ed)? (?:ein)?kauf
+  gekauft anschaffung erworben achat achete compra comprado adquisicion aquisicao acquisto aankoop
+  aanschaf gekocht kob kjop (?:in)?kop zakupu nakupu osto
 `);
 
 export const EACH = anyOf(
@@ -65,8 +70,8 @@ export const EACH = anyOf(
 export const DATE = anyOf("date datum data fecha dato paiva when дата");
 
 export const BUILD = anyOf(`
-  built build assembled finish(?:ed)? completed completion bau (?:auf)?gebaut fertig monte construit montado
-  armado montato gebouwd bygget byggd
+  built build assembled finish(?:ed)? completed completion bau (?:auf)?gebaut fertig monte construit
+  montado armado montato gebouwd bygget byggd
 `);
 
 export const STATUS = anyOf("status state statut estado estatus stato stav tila progress");

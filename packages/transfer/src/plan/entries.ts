@@ -86,7 +86,7 @@ function checked<Fields>(row: Row, schema: z.ZodType<Fields>, fields: Fields): F
   return data ?? row.refuse(issue?.path[0] as ColumnRole, issue?.message ?? "");
 }
 
-// Spreading `set` into these objects would make a large import half as slow again.
+// `set` is copied field by field: spreading it makes a large import take half as long again.
 function readOwned(row: Row, set: NamedSet, status: Status, defaults: Defaults): OwnedFields {
   const { amount, currency } = readMoney(row, "price", defaults.currency);
   const tags = row.text("tags").split(row.reading.sheet.layout?.verbatim ? "," : /[,;|]/);
@@ -134,7 +134,7 @@ function readWish(row: Row, set: NamedSet, defaults: Defaults): WishFields {
 export function readEntries(row: Row, brandId: string, defaults: Defaults): NewEntry[] {
   const standing = readStanding(row.value("status"));
   const list = readStanding(row.value("list") || row.value("owned"));
-  const isWanted = (list ?? standing) === "wanted" || row.tick("wanted") > 0;
+  const isWanted = list === "wanted" || standing === "wanted" || row.tick("wanted") > 0;
   const isGone = list === "gone" || standing === "gone" || row.tick("gone") > 0;
   const isOwned = !isGone && (row.has("owned") ? row.tick("owned") > 0 : !isWanted);
   if (!isOwned && !isWanted) return [];

@@ -39,8 +39,8 @@ export function readOutcomes(
     ([column]) => mapping[column] === "extraNote",
   );
 
-  return sheet.rows.flatMap((cells, index): Outcome | Outcome[] => {
-    if (isFiller(cells, sheet, mapping)) return [];
+  const dataRows = sheet.rows.filter((cells) => !isFiller(cells, sheet, mapping));
+  return dataRows.flatMap((cells, index): Outcome | Outcome[] => {
     const row = new Row(cells, reading);
     const { remarks } = row;
     try {

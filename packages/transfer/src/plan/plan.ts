@@ -80,9 +80,7 @@ export function planImport(sheet: Sheet, choices: ImportChoices, target: ImportT
     leftOutColumns: sheet.columns.flatMap(({ samples }, column) =>
       samples.length > 0 && !choices.mapping[column] ? column : [],
     ),
-    defaulted: lack
-      ? { brand: sheet.rows.length, status: 0, currency: 0 }
-      : countDefaulted(outcomes),
+    defaulted: countDefaulted(outcomes),
     obstacle: lack ?? findExcess(entriesAfter) ?? unanswered?.message,
   };
 }

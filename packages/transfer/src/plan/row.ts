@@ -64,10 +64,7 @@ export class Row {
   }
 
   refuse(role: ColumnRole, problem: string): never {
-    throw new Failure(
-      "invalid",
-      `${ROLE_LABELS[role].replace(/ \(.*/, "")} ${quoted(this.text(role))}: ${problem}`,
-    );
+    throw new Failure("invalid", `${ROLE_LABELS[role]} ${quoted(this.text(role))}: ${problem}`);
   }
 
   count(role: ColumnRole): number | undefined {

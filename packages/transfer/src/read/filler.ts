@@ -4,7 +4,8 @@ import type { Cells, Sheet } from "./sheet";
 
 const TOTAL = keywords(`
   (?:grand|sub|sous)?tota+l[set]?(?:sets|pieces|parts|cost|spent|paid|value|general|geral)?\\d*(?:sets)?
-  sum summa (?:zwischen|gesamt)?summe (?:ins)?gesamt ergebnis somme suma soma razem ialt celkem yhteensa average
+  sum summa (?:zwischen|gesamt)?summe (?:ins)?gesamt ergebnis somme suma soma razem ialt celkem
+  yhteensa average
 `);
 
 export function isTotalLine(row: Cells): boolean {
