@@ -9,45 +9,15 @@ const LONG_NAME =
   "The Extraordinarily Large Ocean-Going Research Vessel with Helicopter and Submarine";
 const TABS = ["Collection", "Backlog", "Wishlist", "Stats", "Community"];
 
-/** Controls that are smaller than a thumb, and text that runs off the side of the display. */
-function layoutFaults() {
-  const inFront = (selector: string) =>
-    [...document.querySelectorAll(selector)].filter(
-      (node) => node.checkVisibility() && !node.closest('[aria-hidden="true"]'),
-    );
-  const scrollsSideways = (node: Element | null): boolean =>
-    Boolean(
-      node && (getComputedStyle(node).overflowX === "auto" || scrollsSideways(node.parentElement)),
-    );
-  const small = inFront(
-    "input, textarea, [role=button], [role=radio], [role=tab], [role=switch]",
-  ).filter((node) => {
-    const { offsetWidth, offsetHeight } = node as HTMLElement;
-    return Math.min(offsetWidth, offsetHeight) < 44;
-  });
-  const cut = inFront("[dir=auto]").filter((node) => {
-    const { left, right } = node.getBoundingClientRect();
-    return (left < 0 || right > innerWidth) && !scrollsSideways(node);
-  });
-  return [...small, ...cut].map((node) => node.ariaLabel ?? node.textContent);
-}
-
-/** Checks the screen in front, and leaves a picture of it in the test's folder. */
-async function inspect(phone: Phone, name: string) {
-  await phone.passesAxe();
-  await phone.page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-  expect.soft(await phone.page.evaluate(layoutFaults), name).toEqual([]);
-}
-
 async function visit(phone: Phone, name: string, ...taps: (string | RegExp)[]) {
   await phone.tap(...taps);
-  await inspect(phone, name);
+  await phone.inspect(name);
 }
 
 async function walkTabs(phone: Phone, state: string) {
   for (const tab of TABS) {
     await phone.tab(tab);
-    await inspect(phone, `${tab.toLowerCase()}-${state}`);
+    await phone.inspect(`${tab.toLowerCase()}-${state}`);
   }
 }
 
@@ -77,7 +47,7 @@ for (const viewport of [
       await visit(phone, "code", "Send code");
       await phone.open("/no/such/page");
       await phone.sees("That link leads nowhere");
-      await inspect(phone, "not-found");
+      await phone.inspect("not-found");
     });
 
     test("empty, then offline", async ({ phone }) => {
@@ -94,7 +64,7 @@ for (const viewport of [
       for (const mode of ["Search", "Number", "Identify"]) {
         await phone.choose(mode);
         await phone.sees("You're offline");
-        await inspect(phone, `${mode.toLowerCase()}-offline`);
+        await phone.inspect(`${mode.toLowerCase()}-offline`);
       }
     });
 
@@ -110,7 +80,7 @@ for (const viewport of [
       await phone.fill({ "E-mail": user.email, Password: user.password });
       await phone.tap("Sign in");
       await expect(phone.role("progressbar", "Loading")).toBeVisible();
-      await inspect(phone, "collection-loading");
+      await phone.inspect("collection-loading");
       fail();
       await phone.sees("Not synced yet");
       await walkTabs(phone, "failed");
@@ -127,7 +97,7 @@ for (const viewport of [
       await phone.tab("Stats");
       await visit(phone, "stats-months", "Month before");
       await phone.button(/^First Set/).scrollIntoViewIfNeeded();
-      await inspect(phone, "stats-badges");
+      await phone.inspect("stats-badges");
       await visit(phone, "alerts", /^Alerts/);
       await visit(phone, "wish", /^Sample Clock Tower/);
       await phone.tap("Back", "Back");
@@ -146,13 +116,13 @@ for (const viewport of [
       await visit(phone, "add", "Add set");
       await phone.fill({ "Search the catalog": "castle" });
       await expect(phone.row("Himeji Castle").first()).toBeVisible();
-      await inspect(phone, "search");
+      await phone.inspect("search");
       await phone.row("Himeji Castle").first().click();
-      await inspect(phone, "new-set");
+      await phone.inspect("new-set");
       await phone.tap("Back");
       await phone.choose("Identify");
       await expect(phone.button("Take photo")).toBeEnabled();
-      await inspect(phone, "identify");
+      await phone.inspect("identify");
       await phone.choose("Number");
       await visit(phone, "number", "Look up");
       await visit(phone, "brand-picker", /^Brand:/);
@@ -172,15 +142,15 @@ for (const viewport of [
       await phone.tab("Community");
       await visit(phone, "curator-queue", /^Curator queue/);
       await phone.button("Mend").first().click();
-      await inspect(phone, "mend");
+      await phone.inspect("mend");
       await phone.tap("Back", "Back");
       await phone.fill({ "Find a collector": "castle" });
       await expect(phone.button("Castle Corner")).toBeVisible();
-      await inspect(phone, "collectors");
+      await phone.inspect("collectors");
       await visit(phone, "public-profile", "Castle Corner");
       await phone.open("/catalog/lego/10305");
       await phone.sees("List price");
-      await inspect(phone, "catalog-set");
+      await phone.inspect("catalog-set");
     });
 
     test("long names, large sums and large text", async ({ newPhone, world }) => {

@@ -8,7 +8,8 @@ export interface StandIns {
   mail: MailCatcher;
   identity: IdentityStandIn;
   rebrickable: Awaited<ReturnType<typeof startRebrickable>>;
-  /** The server's settings for these stand-ins, with `more` on top. */
+  /** The server's environment for these stand-ins, with `more` on top. */
+  env(more: Record<string, string>): Record<string, string>;
   settings(more: Record<string, string>): Settings;
   close(): Promise<void>;
 }
@@ -19,19 +20,20 @@ export async function startStandIns(onMail?: (mail: CaughtMail) => void): Promis
     startIdentityProvider(),
     startRebrickable(),
   ]);
+  const env: StandIns["env"] = (more) => ({
+    SMTP_URL: mail.url,
+    MAIL_FROM: "Studshelf <codes@studshelf.test>",
+    REBRICKABLE_URL: rebrickable.url,
+    PUBLIC_URL: `http://127.0.0.1:${more.PORT}`,
+    ...identity.settings,
+    ...more,
+  });
   return {
     mail,
     identity,
     rebrickable,
-    settings: (more) =>
-      readSettings(serverSettingsSchema, {
-        SMTP_URL: mail.url,
-        MAIL_FROM: "Studshelf <codes@studshelf.test>",
-        REBRICKABLE_URL: rebrickable.url,
-        PUBLIC_URL: `http://127.0.0.1:${more.PORT}`,
-        ...identity.settings,
-        ...more,
-      }),
+    env,
+    settings: (more) => readSettings(serverSettingsSchema, env(more)),
     async close() {
       await Promise.all([mail.close(), identity.close(), rebrickable.close()]);
     },

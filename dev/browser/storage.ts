@@ -12,23 +12,25 @@ import {
 } from "idb-keyval";
 import type { Services } from "@/device/services";
 
-/** Holds the device for as long as this window is open, unless another window has it. */
+/** How long a page that is being replaced may take to let go of its device. */
+const HANDOVER_MS = 1000;
+
+/** Holds the device for as long as this window is open, unless another window keeps it. */
 function claim(device: number): Promise<boolean> {
   return new Promise((resolve) => {
-    navigator.locks.request(`device-${device}`, { ifAvailable: true }, (lock) => {
-      resolve(Boolean(lock));
-      return lock && new Promise(() => {});
-    });
+    navigator.locks
+      .request(`device-${device}`, { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
+      .catch(() => resolve(false));
   });
 }
 
 /** Each window plays its own phone, with its own storage. */
 async function openDevice(): Promise<UseStore> {
   let device = Number(sessionStorage.getItem("device"));
-  const isReload = performance
-    .getEntriesByType("navigation")
-    .some((entry) => "type" in entry && entry.type === "reload");
-  while (!(await claim(device)) && !isReload) device++;
+  while (!(await claim(device))) device++;
   sessionStorage.setItem("device", String(device));
   return createStore(`studshelf-device-${device}`, "values");
 }

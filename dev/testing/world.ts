@@ -10,7 +10,7 @@ import { createScratch, freePort, type Scratch } from "./scratch";
 type SomeFacts = Pick<CatalogFacts, "brandId" | "setNumber" | "name"> & Partial<CatalogFacts>;
 
 /** An API in this process, on a throw-away database, among its stand-ins. */
-export interface World extends Omit<StandIns, "settings">, Omit<Scratch, "remove"> {
+export interface World extends Omit<StandIns, "env" | "settings">, Omit<Scratch, "remove"> {
   url: string;
   backend: Backend;
   /** A client without a token. */

@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
+import { layoutFaults } from "./layout-faults";
 
 type Name = string | RegExp;
 
@@ -90,6 +91,50 @@ export class Phone {
     for (const text of texts) await expect(this.text(text).first()).toBeVisible();
   }
 
+  async shows(figures: Record<string, string>) {
+    for (const [label, value] of Object.entries(figures)) {
+      await expect(this.figure(label).getByText(value, { exact: true })).toBeVisible();
+    }
+  }
+
+  async seesPhotoOf(name: string) {
+    await expect(this.role("img", `Photo of ${name}`).last()).not.toHaveJSProperty(
+      "naturalWidth",
+      0,
+    );
+  }
+
+  /** The sets' names from top to bottom. A recycling list has them in another order in the page. */
+  rowsInOrder() {
+    return this.button(/^(?!Offline).* · /).evaluateAll((rows) =>
+      rows
+        .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.querySelector("[dir=auto]").parentElement.textContent),
+    );
+  }
+
+  async hasSentEverything() {
+    await expect(this.role("tablist")).toBeVisible();
+    await expect(this.button(/waiting$/)).toHaveCount(0);
+  }
+
+  async lookUp(brand: string, number: string) {
+    await this.choose("Number");
+    await this.pick("Brand", brand);
+    await this.fill({ "Set number": number });
+    await this.tap("Look up");
+  }
+
+  async enterByHand(brand: string, values: Record<string, string>) {
+    await this.tap("Enter by hand");
+    await this.pick("Brand", brand);
+    await this.fill(values);
+  }
+
+  async afterReply(url: RegExp, action: () => Promise<unknown>) {
+    await Promise.all([this.page.waitForResponse(url), action()]);
+  }
+
   async signIn({ email, password }: { email: string; password: string }) {
     await this.fill({ "E-mail": email, Password: password });
     await this.afterSync(() => this.tap("Sign in"));
@@ -97,7 +142,7 @@ export class Phone {
 
   /** Does something that starts a full sync, and waits until the lists have been pulled. */
   async afterSync(action: () => Promise<unknown>) {
-    await Promise.all([this.page.waitForResponse(/\/badges$/), action()]);
+    await this.afterReply(/\/badges$/, action);
   }
 
   /** Leaves the app and comes back, which syncs. */
@@ -121,6 +166,13 @@ export class Phone {
         }
       }
     });
+  }
+
+  /** Checks the screen in front, and leaves a picture of it in the test's folder. */
+  async inspect(name: string) {
+    await this.passesAxe();
+    await this.page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+    expect.soft(await this.page.evaluate(layoutFaults), name).toEqual([]);
   }
 
   async passesAxe() {

@@ -3,10 +3,11 @@ import { expect, test } from "vitest";
 import { daysFromNow } from "../../../dev/samples/catalog";
 import { REBRICKABLE_LOGIN } from "../../../dev/stand-ins/rebrickable";
 import { addSets, addWishes, stamp } from "../../../dev/testing/entries";
+import { providerLogin } from "../../../dev/testing/provider-login";
 import { connect } from "../src/db/connection";
 import { mediaFolder } from "../src/gateways/media-files";
 import { tidy } from "../src/jobs/tidy";
-import { failsWith, providerLogin, request, upload, useWorld } from "./support";
+import { failsWith, request, upload, useWorld } from "./support";
 
 const world = useWorld();
 
@@ -106,7 +107,9 @@ test("codes are stored hashed and expire; sessions slide and expire", async () =
 
 test("a deleted account leaves no row or file, across a restart, and Apple's token is revoked", async () => {
   const user = await world.signUpCurator();
-  await world.guest.signIn({ body: await providerLogin(world, "apple", { email: user.email }) });
+  await world.guest.signIn({
+    body: await providerLogin(world.url, "apple", { email: user.email }),
+  });
   const refreshToken = world.identity.issuedRefreshTokens.at(-1);
   await user.api.updateAccount({ body: { displayName: "Soon Forgotten" } });
   const photos = [

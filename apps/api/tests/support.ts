@@ -34,32 +34,3 @@ export function request({ url }, method, path, { token, body, headers } = {}) {
     body: body instanceof FormData || typeof body === "string" ? body : JSON.stringify(body),
   });
 }
-
-/** Walks a browser's way through the stand-in provider, and returns what the app would post. */
-export async function providerLogin(world, provider, person) {
-  const secret = crypto.randomUUID();
-  const nonce = Buffer.from(await crypto.subtle.digest("SHA-256", Buffer.from(secret))).toString(
-    "hex",
-  );
-  const go = (url, form) =>
-    fetch(url, {
-      redirect: "manual",
-      ...(form && { method: "POST", body: new URLSearchParams(form) }),
-    });
-  const next = (reply) => reply.headers.get("location");
-
-  const consent = await go(next(await go(`${world.url}/auth/${provider}/start?nonce=${nonce}`)), {
-    hosted: "on",
-    name: "Some Collector",
-    ...person,
-  });
-  const fields = [...(await consent.text()).matchAll(/name="(\w+)" value="(.*?)"/g)].map(
-    ([, name, value]) => [name, value.replaceAll("&quot;", '"')],
-  );
-  const back = await (next(consent)
-    ? go(next(consent))
-    : go(`${world.url}/auth/${provider}/callback`, fields));
-  const link = new URL(next(back));
-  expect(link.href).toMatch(/^studshelf:\/\/signed-in\?idToken=[\w.-]+$/);
-  return { provider, secret, idToken: link.searchParams.get("idToken") };
-}

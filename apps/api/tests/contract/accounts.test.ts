@@ -1,7 +1,8 @@
 import { createApiClient } from "@studshelf/mobile/api/client";
 import { decodeJwt } from "jose";
 import { expect, test } from "vitest";
-import { describeContract, failsWith, providerLogin, request } from "../support";
+import { providerLogin } from "../../../../dev/testing/provider-login";
+import { describeContract, failsWith, request } from "../support";
 
 describeContract("Accounts", (world) => {
   const signIn = (body) => world.guest.signIn({ body });
@@ -127,7 +128,7 @@ describeContract("Accounts", (world) => {
     "%s signs in once for each token, and only with its secret",
     async (provider) => {
       const person = { email: `${provider}@example.com`, name: "Provided Name" };
-      const login = await providerLogin(world, provider, person);
+      const login = await providerLogin(world.url, provider, person);
       await failsWith(signIn({ ...login, secret: crypto.randomUUID() }), "wrong_login");
       const { user } = await signIn(login);
       expect(user).toMatchObject({
@@ -137,7 +138,7 @@ describeContract("Accounts", (world) => {
       });
       await failsWith(signIn(login), "wrong_login");
       expect(
-        (await signIn(await providerLogin(world, provider, { ...person, name: "" }))).user,
+        (await signIn(await providerLogin(world.url, provider, { ...person, name: "" }))).user,
       ).toEqual(user);
     },
   );
@@ -147,17 +148,17 @@ describeContract("Accounts", (world) => {
     async (provider) => {
       const [proven, unproven] = [await world.signUp(), await world.signUp()];
       expect(
-        (await signIn(await providerLogin(world, provider, { email: proven.email }))).user,
+        (await signIn(await providerLogin(world.url, provider, { email: proven.email }))).user,
       ).toEqual(proven.user);
       const { user } = await signIn(
-        await providerLogin(world, provider, { email: unproven.email, hosted: "", name: "" }),
+        await providerLogin(world.url, provider, { email: unproven.email, hosted: "", name: "" }),
       );
       expect(user).toMatchObject({ email: null, displayName: "Brick collector" });
     },
   );
 
   test("a token with a wrong issuer, audience, expiry, nonce or signature is refused", async () => {
-    const login = await providerLogin(world, "google", { email: "checked@gmail.com" });
+    const login = await providerLogin(world.url, "google", { email: "checked@gmail.com" });
     const claims = decodeJwt(login.idToken);
     const altered = await Promise.all(
       [{ iss: "elsewhere" }, { aud: "another-app" }, { exp: 1 }, { nonce: "0" }].map((change) =>
