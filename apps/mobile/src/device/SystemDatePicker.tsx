@@ -1,27 +1,32 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { localDay } from "@studshelf/core";
 import { palette } from "@studshelf/design";
 import { parseISO } from "date-fns/parseISO";
-import { type ReactElement, useState } from "react";
+import { type ComponentType, type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 import { Button } from "@/components/Button";
 import type { DatePickerProps } from "./services";
 
-/** Android shows a dialog with its own buttons, and iOS a calendar in the form. */
-export function SystemDatePicker({ day, onDone }: DatePickerProps): ReactElement {
+/** Opens once. The library's component would undo the user's choice whenever the form renders. */
+function AndroidDialog({ day, onDone }: DatePickerProps): null {
+  const finish = useEffectEvent(onDone);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      value: parseISO(day),
+      onValueChange: (_, picked) => finish(localDay(picked)),
+      onDismiss: () => finish(),
+    });
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, [day]);
+  return null;
+}
+
+function IosCalendar({ label, day, onDone }: DatePickerProps): ReactElement {
   const [date, setDate] = useState(() => parseISO(day));
-  if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        value={date}
-        onValueChange={(_, picked) => onDone(localDay(picked))}
-        onDismiss={() => onDone()}
-      />
-    );
-  }
   return (
     <>
       <DateTimePicker
+        accessibilityLabel={label}
         value={date}
         display="inline"
         themeVariant="dark"
@@ -32,3 +37,6 @@ export function SystemDatePicker({ day, onDone }: DatePickerProps): ReactElement
     </>
   );
 }
+
+export const SystemDatePicker: ComponentType<DatePickerProps> =
+  Platform.OS === "android" ? AndroidDialog : IosCalendar;

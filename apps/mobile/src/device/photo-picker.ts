@@ -6,12 +6,15 @@ import type { Services } from "./services";
 /** A JPEG copy whose longer side is at most 1024 px. */
 export async function shrinkPhoto(uri: string): Promise<{ uri: string }> {
   const photo = ImageManipulator.manipulate(uri);
-  const { width, height } = await photo.renderAsync();
-  const side = Math.min(Math.max(width, height), LIMITS.photoSide);
-  const small = await photo
-    .resize(width > height ? { width: side } : { height: side })
-    .renderAsync();
-  return small.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  // Measured after loading, which turns the photo upright.
+  const whole = await photo.renderAsync();
+  const longer = whole.width > whole.height ? "width" : "height";
+  photo.resize({ [longer]: Math.min(whole[longer], LIMITS.photoSide) });
+  const small = await photo.renderAsync();
+  const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  // A camera's photo holds 50 MB or more of native memory until it is released.
+  for (const held of [photo, whole, small]) held.release();
+  return saved;
 }
 
 const SOURCES = {
