@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 import { withGradleProperties } from "expo/config-plugins.js";
 
 const CANVAS = "#0E0F12";
+const ACCENT = "#FFB224";
 const BUNDLE_ID = "app.studshelf";
 const CAMERA_USE = "Studshelf uses the camera to identify a set, and to take photos of your sets.";
 
@@ -22,16 +23,23 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: CANVAS,
+  primaryColor: ACCENT,
   icon: "./assets/icon.png",
   extra: { apiUrl: apiUrl.replace(/\/$/, "") },
   ios: { bundleIdentifier: BUNDLE_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: BUNDLE_ID,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: CANVAS },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // Expo's template, NetInfo and the secure store ask for these, and the app uses none of them.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+    ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       { image: "./assets/mark.png", imageWidth: 220, backgroundColor: CANVAS },
@@ -39,7 +47,8 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-camera",
-      // The server reads barcodes, which keeps Google's scanner out of the app.
+      // The server reads barcodes, which keeps Google's scanner out of the app. The prebuilt
+      // Android library brings it along regardless, so package.json has it built from source.
       {
         cameraPermission: CAMERA_USE,
         microphonePermission: false,
