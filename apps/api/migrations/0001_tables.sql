@@ -99,8 +99,8 @@ CREATE TABLE "catalog_sets" (
 	CONSTRAINT "catalog_sets_set_key_unique" UNIQUE("set_key")
 );
 --> statement-breakpoint
-CREATE TABLE "catalog_words" (
-	"word" text COLLATE "C" PRIMARY KEY NOT NULL
+CREATE TABLE "word_beginnings" (
+	"letters" text COLLATE "C" PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "community_snapshot" (

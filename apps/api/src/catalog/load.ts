@@ -11,7 +11,7 @@ import {
 import { sql } from "drizzle-orm";
 import { isAnyOf } from "../db/bulk";
 import type { Db } from "../db/connection";
-import { catalogSets, catalogWords } from "../db/schema/catalog";
+import { catalogSets, wordBeginnings } from "../db/schema/catalog";
 import { catalogSetColumns } from "../stores/catalog-columns";
 import { changeCatalog } from "../stores/catalog-writes";
 
@@ -64,6 +64,6 @@ export async function loadSets(
   }
   // Until a vacuum, new words sit in the search index's slow pending list.
   if (counts.added || counts.updated)
-    await db.execute(sql`vacuum analyze ${catalogSets}, ${catalogWords}`);
+    await db.execute(sql`vacuum analyze ${catalogSets}, ${wordBeginnings}`);
   return counts;
 }

@@ -1,5 +1,4 @@
 import {
-  type Entry,
   Failure,
   joinCatalog,
   LIMITS,
@@ -28,8 +27,12 @@ function positionOf(cursor: string | undefined, generation: string): Position {
 
 function asPulled<L extends ListName>(row: ChangedRow<L>): PulledRow<L> {
   const { id, fields, updatedAt, stamps, catalog } = row;
-  const entry: Entry<L> = joinCatalog({ ...fields, id, updatedAt }, catalog);
-  return Object.assign(entry, { stamps, catalogSetId: catalog?.id ?? null });
+  return Object.assign(joinCatalog(fields, catalog), {
+    id,
+    updatedAt,
+    stamps,
+    catalogSetId: catalog?.id ?? null,
+  });
 }
 
 export function listRoutes({ stores: { lists }, brands }: Parts): Handlers<typeof listsContract> {

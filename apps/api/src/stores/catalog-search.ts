@@ -11,11 +11,11 @@ import {
 } from "@studshelf/core";
 import { and, desc, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
-import { brands, catalogSets, catalogWords } from "../db/schema/catalog";
+import { brands, catalogSets, wordBeginnings } from "../db/schema/catalog";
 import { catalogSetColumns, isListed } from "./catalog-columns";
 
 /** Each kind of match brings at most this many sets to the ranking, so broad queries stay fast. */
-const CANDIDATES = sql.raw("400");
+const CANDIDATES = sql.raw("300");
 
 export type CatalogSearch = (query: string, brandId: string | undefined) => Promise<CatalogSet[]>;
 
@@ -49,7 +49,7 @@ export function catalogSearch(db: Db): CatalogSearch {
     .from(catalogSets)
     .where(
       and(
-        sql`ctid = any(${some(has("whole"))} || ${some(has("begun"))}
+        sql`ctid = any(${some(has("wholeOwn"))} || ${some(has("begun"))}
           || ${some(sql`${startsWithPhrase} order by ${searchName}`)})`,
         sql`(${has("begun")}) is true`,
         isListed,
@@ -70,22 +70,22 @@ export function catalogSearch(db: Db): CatalogSearch {
     .prepare("catalog_search");
 
   const beginnings = db
-    .select({ spelling: sql<string>`spelling` })
-    .from(sql`unnest(${sql.placeholder("spellings")}::text[]) as spelling`)
+    .select()
+    .from(wordBeginnings)
     .where(
-      sql`starts_with(
-        (select word from ${catalogWords} where word >= spelling order by word limit 1), spelling)`,
+      sql`${wordBeginnings.letters} = any(array(select unnest(${sql.placeholder("spellings")}::text[])))`,
     )
     .prepare("catalog_word_beginnings");
 
   async function knownAmong(spellings: string[]): Promise<string[]> {
-    return (await beginnings.execute({ spellings })).map((row) => row.spelling);
+    return (await beginnings.execute({ spellings })).map((row) => row.letters);
   }
 
   /** Corrects the words that the catalog lacks, or any word if it has them all. */
   async function respell(typed: string[]): Promise<string[][]> {
     const known = await knownAmong(typed);
-    const trusted = known.length < typed.length ? known : [];
+    const isLacking = (word: string): boolean => /^[a-z]+$/.test(word) && !known.includes(word);
+    const trusted = typed.some(isLacking) ? known : [];
     return Promise.all(
       typed.map(async (word) =>
         trusted.includes(word) ? [word] : [word, ...(await knownAmong(typoVariants(word)))],
@@ -104,7 +104,6 @@ export function catalogSearch(db: Db): CatalogSearch {
           .concat(brandId ? brandTerm(brandId) : [])
           .join("&");
       return ranked.execute({
-        whole: terms(""),
         begun: terms(":*"),
         wholeOwn: terms(":A"),
         begunOwn: terms(":*A"),

@@ -3,7 +3,7 @@ import { and, eq, inArray, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { isAnyOf, upsertRows } from "../db/bulk";
 import { type Db, hold } from "../db/connection";
 import { users } from "../db/schema/accounts";
-import { brands, catalogSets, catalogWords } from "../db/schema/catalog";
+import { brands, catalogSets, wordBeginnings } from "../db/schema/catalog";
 import { ownedSets, wishes } from "../db/schema/lists";
 import { searchColumns } from "./catalog-search";
 
@@ -83,9 +83,13 @@ export function changeCatalog<T>(db: Db, work: (writer: CatalogWriter) => Promis
           renewed: [catalogSets.revision],
         });
         await tx.execute(sql`
-          insert into ${catalogWords}
-          select distinct unnest(tsvector_to_array(words))
-          from unnest(${sql.param(rows.map((row) => row.words))}::tsvector[]) as words
+          insert into ${wordBeginnings}
+          select distinct left(word, generate_series(1, length(word)))
+          from (
+            select distinct unnest(tsvector_to_array(words)) as word
+            from unnest(${sql.param(rows.map((row) => row.words))}::tsvector[]) as words
+          ) as found
+          where word ~ '^[a-z]+$'
           on conflict do nothing
         `);
         changed.push(...keys);

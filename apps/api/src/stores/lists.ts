@@ -59,8 +59,9 @@ function pageReader(
         sql`(${revision}, ${id}) > (${sql.placeholder("revision")}, ${sql.placeholder("id")})`,
       ),
     )
-    .orderBy(revision, id)
-    .limit(LIMITS.rowsPerPull + 1)
+    // The planner takes every collection for a small one, and would join and sort all of it for
+    // each page. A limit that it cannot see makes it walk the index.
+    .orderBy(sql`${revision}, ${id} limit (select ${LIMITS.rowsPerPull + 1}::int)`)
     .prepare(`pull_${list}`);
   return (userId, after) => page.execute({ userId, ...after });
 }

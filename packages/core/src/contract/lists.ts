@@ -1,7 +1,13 @@
 import { z } from "zod";
 import { badgeAwardSchema } from "../badges";
 import { carriedFactsSchema } from "../catalog-set";
-import { type Entry, type ListName, ownedFieldsSchema, wishFieldsSchema } from "../entries";
+import {
+  type CatalogJoin,
+  type FieldsOf,
+  type ListName,
+  ownedFieldsSchema,
+  wishFieldsSchema,
+} from "../entries";
 import { problemSchema } from "../failure";
 import { LIMITS } from "../limits";
 import { listOf, type Routes } from "./route";
@@ -28,10 +34,13 @@ const rowFacts = {
   inherited: z.array(z.enum(["name", "pieces"])).optional(),
 };
 
-export type PulledRow<L extends ListName = ListName> = Entry<L> & {
-  stamps: string;
-  catalogSetId: string | null;
-};
+export type PulledRow<L extends ListName = ListName> = FieldsOf[L] &
+  CatalogJoin & {
+    id: string;
+    updatedAt: string;
+    stamps: string;
+    catalogSetId: string | null;
+  };
 
 const pageSchema = z.object({
   deleted: z.array(z.string()),

@@ -43,7 +43,7 @@ export function joinCatalog<Row extends { name: string; pieces?: number }>(
   row: Row,
   catalog: CarriedFacts | null,
 ): Row & CatalogJoin {
-  const joined: Row & CatalogJoin = { ...row, catalog };
+  const joined: Row & CatalogJoin = Object.assign({}, row, { catalog });
   if (catalog && !row.name) {
     joined.name = catalog.name;
     joined.inherited = ["name"];

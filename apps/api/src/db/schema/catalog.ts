@@ -68,5 +68,7 @@ export const catalogSets = pgTable(
   ],
 );
 
-/** Every word of the catalog, against which typos are corrected. */
-export const catalogWords = pgTable("catalog_words", { word: searchText("word").primaryKey() });
+/** Every beginning of every word of the catalog, against which typos are corrected. */
+export const wordBeginnings = pgTable("word_beginnings", {
+  letters: searchText("letters").primaryKey(),
+});
