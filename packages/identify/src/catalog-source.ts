@@ -23,5 +23,5 @@ export interface CatalogSource {
   brands(): Promise<readonly Brand[]>;
   changedSince(cursor: string | undefined): Promise<CatalogPage>;
   /** The whole features of those of a few sets that have a photo, by set. */
-  wholeFeatures?(setIds: string[]): Promise<Map<string, Uint8Array>>;
+  wholeFeatures(setIds: string[]): Promise<Map<string, Uint8Array>>;
 }

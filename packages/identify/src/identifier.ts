@@ -1,7 +1,10 @@
 import { Failure } from "@studshelf/core";
 import type { CatalogPage, CatalogSource } from "./catalog-source";
 import type { Identification } from "./evidence/verdict";
-import { checkImage, decodeImage } from "./picture";
+import type { Fit } from "./photos/compare";
+import type { Sight } from "./photos/features";
+import type { Lead } from "./photos/photo-index";
+import { checkImage, decodeImage, type Picture } from "./picture";
 import type * as Matcher from "./workers/matcher";
 import { createPool } from "./workers/pool";
 import type * as Reader from "./workers/reader";
@@ -41,16 +44,26 @@ export function createIdentifier(
     }
   }
 
+  async function follow(sight: Sight, leads: Lead[]): Promise<Fit[]> {
+    const photos = await source.wholeFeatures(leads.map(({ setId }) => setId));
+    return matcher.run("fit", { sight, leads, photos });
+  }
+
+  async function matchPhotos(picture: Picture): Promise<{ sight: Sight; fits: Fit[] }> {
+    await catchUp();
+    const { sight, leads } = await matcher.run("look", picture);
+    return { sight, fits: await follow(sight, leads) };
+  }
+
   async function examine(image: Uint8Array): Promise<Identification[]> {
     const picture = await decodeImage(image);
-    const [reading, seen, brands] = await Promise.all([
+    const [reading, { sight, fits }, brands] = await Promise.all([
       reader.run("read", picture),
-      catchUp().then(() => matcher.run("look", picture)),
+      matchPhotos(picture),
       source.brands(),
     ]);
-    const leads = [...seen.leads, ...(await matcher.run("followText", { reading, brands }))];
-    const photos = (await source.wholeFeatures?.(leads.map(({ setId }) => setId))) ?? new Map();
-    return matcher.run("judge", { reading, brands, sight: seen.sight, leads, photos });
+    const fitsByText = await follow(sight, await matcher.run("leadsInText", { reading, brands }));
+    return matcher.run("judge", { reading, brands, sight, fits: [...fits, ...fitsByText] });
   }
 
   return {

@@ -1,4 +1,4 @@
-import { KNOWN_BRANDS } from "@studshelf/core";
+import { CONFIDENT_SCORE, KNOWN_BRANDS } from "@studshelf/core";
 import { drawBox } from "../../../dev/samples/box-art";
 
 export function madeUpSet(brandId, setNumber, name, facts = {}) {
@@ -27,4 +27,12 @@ export function catalogOf(log) {
 export function boxOf(set, printed = {}) {
   const brandName = KNOWN_BRANDS.find(({ id }) => id === set.brandId).name;
   return drawBox({ ...set, brandName, ...printed });
+}
+
+export function confidentOf(found) {
+  return found.filter((set) => set.confidence >= CONFIDENT_SCORE).map((set) => set.catalogSetId);
+}
+
+export function confidentIdsBy(identifier) {
+  return async (image) => confidentOf(await identifier.identify(await image));
 }

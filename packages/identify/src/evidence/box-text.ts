@@ -43,11 +43,14 @@ export function sortReading({ lines, barcodes }: Reading, brands: readonly Brand
     return new Set(shown.map(({ id }) => id));
   };
 
+  const brandsNamed = brandsWhere(isNamed);
+  const brandWords = [...brandsNamed].flatMap((id) => [squeeze(id), ...searchWords(id)]);
+
   return {
-    ...printedNumbers(lines),
+    ...printedNumbers(lines, brandWords),
     // As numbers, since a UPC is its EAN without the leading zero.
     barcodes: new Set(barcodes.map(Number)),
-    brandsNamed: brandsWhere(isNamed),
+    brandsNamed,
     brandsHinted: brandsWhere(isHinted),
     hasWord,
   };

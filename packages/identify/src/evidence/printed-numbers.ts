@@ -1,12 +1,13 @@
-import { fold, searchWords } from "@studshelf/core";
+import { fold, mainDigits, searchWords } from "@studshelf/core";
 import type { TextLine } from "../reading/reading";
 import { numberShape, squeeze } from "./spelling";
 
 /** Something on the box that may be a set number. */
 export interface PrintedNumber {
   shape: string;
+  digits: string;
   line: TextLine;
-  /** Whether it has its line to itself, apart from an age, a piece count or "No.". */
+  /** Whether it has its line to itself, apart from the brand, an age, a piece count or "No.". */
   standsAlone: boolean;
 }
 
@@ -48,8 +49,8 @@ function withoutLabels({ text }: TextLine): string {
   return bare.replace(PIECE_COUNT, (_, count: string) => (/\d{6}/.test(count) ? count : " "));
 }
 
-function numbersIn(line: TextLine): PrintedNumber[] {
-  const words = searchWords(withoutLabels(line));
+function numbersIn(line: TextLine, brandWords: string[]): PrintedNumber[] {
+  const words = searchWords(withoutLabels(line)).filter((word) => !brandWords.includes(word));
   const joined = words.flatMap((_, from) =>
     Array.from({ length: MAX_PARTS_OF_NUMBER }, (_, more) =>
       words.slice(from, from + more + 1).join(""),
@@ -59,13 +60,18 @@ function numbersIn(line: TextLine): PrintedNumber[] {
   const letters = words.join("").length;
   return [...joined, ...digitRuns]
     .filter((text) => /\d\d/.test(text))
-    .map((text) => ({ shape: numberShape(text), line, standsAlone: text.length >= letters - 1 }));
+    .map((text) => ({
+      shape: numberShape(text),
+      digits: mainDigits(text),
+      line,
+      standsAlone: text.length >= letters - 1,
+    }));
 }
 
-export function printedNumbers(lines: readonly TextLine[]): PrintedNumbers {
+export function printedNumbers(lines: readonly TextLine[], brandWords: string[]): PrintedNumbers {
   const counts = labelledCounts(lines);
   const others = lines.filter((line) => !counts.includes(line)).sort((a, b) => a.height - b.height);
-  const numbers = others.flatMap(numbersIn);
+  const numbers = others.flatMap((line) => numbersIn(line, brandWords));
   const alone = numbers.filter(({ standsAlone }) => standsAlone);
   const pieceCounts = [
     ...counts.map(({ text }) => text),

@@ -72,13 +72,13 @@ function weighName({ nameWords }: KnownSet, box: BoxText, catalog: KnownSets): n
 
 /** Box backs advertise other sets, so a number counts for less beside a taller one. */
 export function bearsAnotherNumber({ number, digits }: KnownSet, { headline }: BoxText): boolean {
-  return headline !== undefined && ![number, digits].includes(headline.shape);
+  return headline !== undefined && headline.digits !== digits && !number.includes(headline.shape);
 }
 
 function weighBrand({ brandId }: KnownSet, { brandsNamed, brandsHinted }: BoxText): number {
   if (brandsNamed.has(brandId)) return WEIGHT.brandNamed;
-  if (brandsNamed.size) return WEIGHT.anotherBrand;
-  return brandsHinted.has(brandId) ? WEIGHT.brandHinted : 0;
+  if (brandsHinted.has(brandId)) return brandsNamed.size ? 0 : WEIGHT.brandHinted;
+  return brandsNamed.size ? WEIGHT.anotherBrand : 0;
 }
 
 function weighPieces({ pieces, number }: KnownSet, { pieceCounts, numbers }: BoxText): number {

@@ -2,8 +2,8 @@ import type { TextLine } from "../reading/reading";
 import { isWithin } from "../reading/region";
 import { sumOf } from "../sum";
 import type { PhotoFeatures, Sight } from "./features";
-import { findFaces, type Pair } from "./geometry";
-import { pairSpots } from "./pair-spots";
+import { findFaces } from "./geometry";
+import { areTwins, pairSpots } from "./pair-spots";
 import { paletteLikeness } from "./palette";
 import type { Lead } from "./photo-index";
 
@@ -16,8 +16,18 @@ export interface PhotoMatch {
   colorLikeness: number;
 }
 
+export interface Fit extends Omit<PhotoMatch, "ownSpots"> {
+  setId: string;
+  /** For each face that was found, the picture's spots on it. */
+  faces: number[][];
+  /** How many spots of a face prove nothing. */
+  byChance: number;
+}
+
 /** Any few pairs fit some affine map. */
-const PAIRS_BY_CHANCE = 2.5;
+const PAIRS_BY_CHANCE = 2;
+/** Twins that lie on no face are the same bricks built otherwise, and some of those line up too. */
+const CHANCE_PER_STRAY_TWIN = 0.12;
 /** How far beside a line a spot still shows mostly lettering, in sizes of the spot. */
 const LETTERING_REACH = 2;
 const MIN_LETTERS = 2;
@@ -30,36 +40,41 @@ function spotsOnLettering({ turns: [upright] }: Sight, lines: readonly TextLine[
   );
 }
 
-/** Compares a picture with the photo of each lead; the result is by set. */
-export function comparePhotos(
+export function fitPhoto(sight: Sight, { setId, turn }: Lead, photo: PhotoFeatures): Fit {
+  const spots = sight.turns[turn];
+  const pairs = spots ? pairSpots(spots, photo) : [];
+  const faces = findFaces(pairs);
+  const placed = new Set(faces.flat());
+  const strayTwins = pairs.filter((pair) => areTwins(pair) && !placed.has(pair));
+  return {
+    setId,
+    faces: faces.map((face) => face.map(({ spot }) => spot)),
+    byChance: PAIRS_BY_CHANCE + CHANCE_PER_STRAY_TWIN * strayTwins.length,
+    coverage: (faces[0]?.length ?? 0) / (photo.places.length || 1),
+    colorLikeness: paletteLikeness(photo.palette, sight.palette),
+  };
+}
+
+/** Shares the picture's spots out among the photos that claim them. The result is by set. */
+export function compareFits(
+  fits: readonly Fit[],
   sight: Sight,
   lines: readonly TextLine[],
-  leads: readonly Lead[],
-  photos: ReadonlyMap<string, PhotoFeatures>,
 ): Map<string, PhotoMatch> {
-  const fits = [...photos].map(([setId, photo]) => {
-    const [faces = []] = sight.turns
-      .filter((_, turn) => leads.some((lead) => lead.setId === setId && lead.turn === turn))
-      .map((spots) => findFaces(pairSpots(spots, photo)))
-      .sort((a, b) => b.flat().length - a.flat().length);
-    return { setId, photo, faces };
-  });
+  const worstFirst = fits.toSorted((a, b) => a.faces.flat().length - b.faces.flat().length);
+  const bestOfEachSet = [...new Map(worstFirst.map((fit) => [fit.setId, fit])).values()];
 
   const claims = new Map<number, number>();
-  for (const { spot } of fits.flatMap(({ faces }) => faces.flat())) {
+  for (const spot of bestOfEachSet.flatMap(({ faces }) => faces.flat())) {
     claims.set(spot, (claims.get(spot) ?? 0) + 1);
   }
   const onLettering = spotsOnLettering(sight, lines);
-  const worth = ({ spot }: Pair): number => (onLettering[spot] ? 0 : 1 / (claims.get(spot) ?? 1));
+  const worth = (spot: number): number => (onLettering[spot] ? 0 : 1 / (claims.get(spot) ?? 1));
 
   return new Map(
-    fits.map(({ setId, photo, faces }) => [
-      setId,
-      {
-        ownSpots: sumOf(faces, (face) => Math.max(0, sumOf(face, worth) - PAIRS_BY_CHANCE)),
-        coverage: (faces[0]?.length ?? 0) / (photo.places.length || 1),
-        colorLikeness: paletteLikeness(photo.palette, sight.palette),
-      },
-    ]),
+    bestOfEachSet.map(({ setId, faces, byChance, ...likeness }) => {
+      const ownSpots = sumOf(faces, (face) => Math.max(0, sumOf(face, worth) - byChance));
+      return [setId, { ...likeness, ownSpots }];
+    }),
   );
 }

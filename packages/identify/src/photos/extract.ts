@@ -11,7 +11,7 @@ const CATALOG_SPOTS = 600;
 /** More than of a catalog photo, since the set may fill only a part of a user's picture. */
 const SIGHT_PIXELS = 500_000;
 /** Most pictures are upright, so the other turns get less of the time. */
-const SPOTS_BY_TURN = [1600, 900, 900, 900];
+const SPOTS_BY_TURN = [1500, 450, 450, 450];
 
 export function featuresOf(photo: Picture): PhotoFeatures {
   return withMats((own) => {

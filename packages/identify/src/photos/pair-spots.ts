@@ -2,9 +2,20 @@ import { DESCRIPTOR_BYTES, DESCRIPTOR_NORM, type Spots } from "./features";
 import type { Pair } from "./geometry";
 import { countBits, signaturesOf } from "./signature";
 
+interface Lookalike extends Pair {
+  distance: number;
+  /** Towards 1 where another spot looks as much alike. */
+  ambiguity: number;
+}
+
 /** Spots whose signatures differ in more are not compared further. */
 const MAX_DIFFERING_BITS = 20;
 const MAX_DISTANCE = 0.85 * DESCRIPTOR_NORM ** 2;
+const MAX_DISTANCE_OF_TWINS = 0.2 * DESCRIPTOR_NORM ** 2;
+
+export function areTwins({ distance }: Lookalike): boolean {
+  return distance < MAX_DISTANCE_OF_TWINS;
+}
 
 /** Gives up once past `limit`, which the first values, being the largest, mostly settle. */
 function squaredDistance(
@@ -35,10 +46,10 @@ function nearSignatures(words: Int32Array, first: number, second: number): numbe
 }
 
 /** Pairs the spots of two pictures one to one by their looks, the least ambiguous first. */
-export function pairSpots(picture: Spots, photo: Spots): Pair[] {
+export function pairSpots(picture: Spots, photo: Spots): Lookalike[] {
   const seenWords = signaturesOf(picture.descriptors);
   const knownWords = signaturesOf(photo.descriptors);
-  const pairs = new Map<number, Pair & { distance: number; ambiguity: number }>();
+  const pairs = new Map<number, Lookalike>();
   photo.places.forEach((known, at) => {
     let spot = 0;
     let distance = MAX_DISTANCE;

@@ -26,6 +26,8 @@ const SPARE_FACTOR = 3;
 /** A search also tries every flip of the key's least certain bits. */
 const DOUBTFUL_BITS = 5;
 const MAX_DIFFERING_BITS = 13;
+/** Bounds the time of a search. The keys that this passes over are those too common to tell much. */
+const MAX_SPOTS_SEARCHED = 5000;
 const MAX_NEIGHBORS = 16;
 
 function keysNear(descriptor: Int8Array, key: number): number[] {
@@ -75,9 +77,14 @@ export class SpotIndex {
     const descriptor = descriptors.subarray(spot * DESCRIPTOR_BYTES, (spot + 1) * DESCRIPTOR_BYTES);
     const [first = 0, second = 0] = signaturesOf(descriptor);
     const nearest: Hit[] = [];
+    let budget = MAX_SPOTS_SEARCHED * WORDS_PER_SPOT;
     let limit = MAX_DIFFERING_BITS;
     for (const key of keysNear(descriptor, first & KEY_MASK)) {
-      for (let at = starts[key] ?? 0, end = starts[key + 1] ?? 0; at < end; at += WORDS_PER_SPOT) {
+      const start = starts[key] ?? 0;
+      const end = starts[key + 1] ?? 0;
+      if (end - start > budget) continue;
+      budget -= end - start;
+      for (let at = start; at < end; at += WORDS_PER_SPOT) {
         const word = words[at + 1] ?? 0;
         const bits = countBits((word ^ first) >>> KEY_BITS, (words[at + 2] ?? 0) ^ second);
         if (bits > limit) continue;

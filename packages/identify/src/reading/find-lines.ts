@@ -44,8 +44,10 @@ async function detectLines(image: Mat, view: Region, pixels: number): Promise<Re
   const [width, height] = [fit(view.length), fit(view.height)];
   const chances = await detect(cutOut(image, view, width, height, cv.INTER_LINEAR));
   return withMats((own) => {
-    const mask = own(new cv.Mat(height, width, cv.CV_8UC1));
-    mask.data.set(chances.map((chance) => (chance > TEXT_PROBABILITY ? 1 : 0)));
+    const mask = own(new cv.Mat(height, width, cv.CV_32FC1));
+    mask.data32F.set(chances);
+    cv.threshold(mask, mask, TEXT_PROBABILITY, 1, cv.THRESH_BINARY);
+    mask.convertTo(mask, cv.CV_8U);
     const cores = own(new cv.MatVector());
     cv.findContours(mask, cores, own(new cv.Mat()), cv.RETR_EXTERNAL, cv.CHAIN_APPROX_SIMPLE);
     return Array.from({ length: Number(cores.size()) }, (_, at) =>

@@ -12,7 +12,7 @@ const MIN_CLOSER_ZOOM = 1.3;
 /** How far around the text of the first look the closer one reaches, in line heights. */
 const CLOSER_LOOK_MARGIN = 4;
 /** Reading costs as much as a line is long for its height. This bounds the sum for one picture. */
-const READING_BUDGET = 150;
+const READING_BUDGET = 130;
 /** Lines up to this cost are ranked by their height alone. */
 const SHORT_LINE = 6;
 const CLEARLY_READ = 0.9;

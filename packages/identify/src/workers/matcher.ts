@@ -3,9 +3,9 @@ import type { CatalogPage } from "../catalog-source";
 import { sortReading } from "../evidence/box-text";
 import { KnownSets } from "../evidence/known-sets";
 import { type Identification, rankSuspects, verdictOn } from "../evidence/verdict";
-import { comparePhotos } from "../photos/compare";
+import { compareFits, type Fit, fitPhoto } from "../photos/compare";
 import { sightOf } from "../photos/extract";
-import type { PhotoFeatures, Sight } from "../photos/features";
+import type { Sight } from "../photos/features";
 import { decodeFeatures } from "../photos/format";
 import { type Lead, PhotoIndex } from "../photos/photo-index";
 import type { Picture } from "../picture";
@@ -21,7 +21,7 @@ interface Seen {
   leads: Lead[];
 }
 
-const LEADS_BY_TEXT = 6;
+const LEADS_BY_TEXT = 5;
 
 const knownSets = new KnownSets();
 const photoIndex = new PhotoIndex();
@@ -47,20 +47,27 @@ export function look(picture: Picture): Seen {
   return { sight, leads: photoIndex.leadsFor(sight) };
 }
 
-export function followText({ reading, brands }: Read): Lead[] {
+export function leadsInText({ reading, brands }: Read): Lead[] {
   const turn = quarterTurnsOf(reading);
   return rankSuspects(knownSets, sortReading(reading, brands), new Map())
     .slice(0, LEADS_BY_TEXT)
     .map(({ set }) => ({ setId: set.id, turn }));
 }
 
-export function judge(found: Read & Seen & { photos: Map<string, Uint8Array> }): Identification[] {
-  const { reading, brands, sight, leads } = found;
-  const photos = new Map<string, PhotoFeatures>();
-  for (const [setId, bytes] of found.photos) {
-    const features = decodeFeatures(bytes);
-    if (features) photos.set(setId, features);
-  }
-  const matches = comparePhotos(sight, reading.lines, leads, photos);
+export function fit({ sight, leads, photos }: Seen & { photos: Map<string, Uint8Array> }): Fit[] {
+  return leads.flatMap((lead) => {
+    const bytes = photos.get(lead.setId);
+    const photo = bytes && decodeFeatures(bytes);
+    return photo ? [fitPhoto(sight, lead, photo)] : [];
+  });
+}
+
+export function judge({
+  reading,
+  brands,
+  sight,
+  fits,
+}: Read & { sight: Sight; fits: Fit[] }): Identification[] {
+  const matches = compareFits(fits, sight, reading.lines);
   return verdictOn(rankSuspects(knownSets, sortReading(reading, brands), matches));
 }

@@ -11,6 +11,9 @@ export interface Pool<Module extends Tasks<Module>> {
   close(): Promise<void>;
 }
 
+/** V8 lets garbage pile up in proportion to its limits, which by default follow the machine's memory. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 };
+
 /** No thread starts before the first task. */
 export function createPool<Module extends Tasks<Module>>(
   worker: "reader" | "matcher" | "describer",
@@ -22,6 +25,7 @@ export function createPool<Module extends Tasks<Module>>(
       threads ??= new Piscina({
         ...size,
         filename: new URL(`${worker}.ts`, import.meta.url).href,
+        resourceLimits: HEAP_LIMITS,
         execArgv: ["--import", new URL("typescript-loader.mjs", import.meta.url).href],
       });
       return threads.run(input, { name });

@@ -1,0 +1,49 @@
+import sharp from "sharp";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { createIdentifier, createPhotoDescriber } from "../src";
+import { boxOf, catalogOf, confidentIdsBy, madeUpSet } from "./catalog";
+import { drawModel, drawPlain } from "./pictures";
+
+const log = [];
+const identifier = createIdentifier(catalogOf(log));
+const confidentIds = confidentIdsBy(identifier);
+const describer = createPhotoDescriber();
+
+async function addPictured(setNumber, photo) {
+  const photoFeatures = await describer.describe(await photo);
+  log.push(madeUpSet("cobi", setNumber, "Heap", { photoFeatures }));
+}
+
+beforeAll(() => Promise.all([1, 2, 3].map((seed) => addPictured(`9000${seed}`, drawModel(seed)))));
+afterAll(() => Promise.all([identifier.close(), describer.close()]));
+
+test.each([
+  ["shrunk and saved again", (photo) => photo.resize(360).jpeg({ quality: 60 })],
+  ["turned", (photo) => photo.rotate(90)],
+  ["in part", (photo) => photo.extract({ left: 100, top: 250, width: 330, height: 300 })],
+  [
+    "askew and in dim light",
+    (photo) => photo.affine([0.8, 0.1, -0.08, 0.9], { background: "tan" }).linear(0.7, 10),
+  ],
+])("knows a catalog photo %s", async (_, change) => {
+  expect(await confidentIds(change(sharp(await drawModel(2))).toBuffer())).toEqual(["cobi/90002"]);
+});
+
+test("does not know another model of the same colours, until its photo is added", async () => {
+  expect(await confidentIds(drawModel(4))).toEqual([]);
+  await addPictured("90004", drawModel(4));
+  expect(await confidentIds(drawModel(4))).toEqual(["cobi/90004"]);
+});
+
+test("forgets a photo that was replaced, also by a blank one", async () => {
+  await addPictured("90003", drawPlain(1, 1, "white").jpeg().toBuffer());
+  expect(await confidentIds(drawModel(3))).toEqual([]);
+});
+
+test("does not take a box for the catalog's photo of its neighbour in the series", async () => {
+  const known = madeUpSet("cobi", "90010", "Heap", { pieces: 300 });
+  await addPictured(known.setNumber, boxOf(known));
+  expect(
+    await confidentIds(boxOf(known, { setNumber: "90018", name: "Pile", pieces: 310 })),
+  ).toEqual([]);
+});
