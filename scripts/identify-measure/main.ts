@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 import { exitWith } from "@studshelf/api/log";
 import { createScratch, type Scratch } from "../../dev/testing/scratch";
 import { type Server, startServer } from "./server";
-import { accuracyTable, calibration, type Outcome, speedTable } from "./tables";
+import { accuracyTable, calibration, mistakes, type Outcome, speedTable } from "./tables";
 import { catalogPhotoTrials, labelledTrials, type Trial } from "./trials";
 
 const USAGE = "Usage: npm run identify:measure -- CATALOG.csv PHOTO_FOLDER LABELS.csv";
@@ -31,8 +31,8 @@ async function countPhotos(scratch: Scratch): Promise<number> {
 /** Adds made-up sets that repeat the catalog's photos. */
 async function repeatPhotos(scratch: Scratch, photos: number): Promise<void> {
   await scratch.sql(
-    `insert into catalog_sets
-       (set_key, brand_id, set_number, name, source, words, search_name, main_digits, photo_features)
+    `insert into catalog_sets (set_key, brand_id, set_number, name, source, words,
+       search_name, main_digits, photo_features)
      select 'other/' || id || '-' || copy, 'other', id || '-' || copy, name, source, words,
        search_name, id, photo_features
      from generate_series(1, $1) as copy, catalog_sets where photo_features is not null limit $2`,
@@ -54,7 +54,9 @@ async function measure(
       ...(await catalogPhotoTrials(catalog, photos, server.brands)),
     ];
     const given = { photos: await countPhotos(scratch), answers: await send(server, trials) };
-    console.log(`${accuracyTable(given.answers)}\n\n${calibration(given.answers)}\n`);
+    for (const report of [accuracyTable, calibration, mistakes]) {
+      console.log(`${report(given.answers)}\n`);
+    }
 
     await repeatPhotos(scratch, given.photos);
     await server.restart();

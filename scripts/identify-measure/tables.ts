@@ -1,3 +1,4 @@
+import { basename } from "node:path";
 import { CONFIDENT_SCORE, setKey } from "@studshelf/core";
 import type { Answer } from "./server";
 import { LEFT_OUT_ROW, ROWS, type Trial } from "./trials";
@@ -52,6 +53,15 @@ export function calibration(outcomes: Outcome[]): string {
   const confident = outcomes.filter(isConfident);
   const right = share(confident.filter(isRight), confident);
   return `Of ${confident.length} confident first answers, ${right} are right.`;
+}
+
+export function mistakes(outcomes: Outcome[]): string {
+  const rows = outcomes
+    .filter((outcome) => isConfident(outcome) && !isRight(outcome))
+    .flatMap(({ path, row, first }) =>
+      first ? [[basename(path), row, setKey(first), first.confidence]] : [],
+    );
+  return markdown(["Wrong and confident", "Among", "Taken for", "Confidence"], rows);
 }
 
 export function speedTable(runs: Run[]): string {

@@ -8,6 +8,7 @@ import sharp from "sharp";
 /** One picture to send, and the row of the table that it counts in. */
 export interface Trial {
   row: string;
+  path: string;
   image(): Promise<Uint8Array>;
   set?: SetIdentity;
   /** Whether the set is withdrawn from the catalog meanwhile. */
@@ -34,6 +35,7 @@ const RESAVE_QUALITY = 70;
 function trialsOf(kind: keyof typeof ROWS, path: string, brand: Brand, setNumber: string): Trial[] {
   const trial = {
     row: ROWS[kind],
+    path,
     image: () => readFile(path),
     set: { brandId: brand.id, setNumber },
   };
@@ -56,7 +58,7 @@ export async function labelledTrials(labels: string, brands: Brand[]): Promise<T
     const path = join(dirname(labels), file);
     if (!(kind in ROWS))
       throw new Error(`${file}: the kind is none of ${Object.keys(ROWS).join(", ")}.`);
-    if (kind === "not-a-set") return [{ row: ROWS[kind], image: () => readFile(path) }];
+    if (kind === "not-a-set") return [{ row: ROWS[kind], path, image: () => readFile(path) }];
     const known = findBrand(brand);
     if (!known) throw new Error(`${file}: the catalog has no brand "${brand}".`);
     return trialsOf(kind as keyof typeof ROWS, path, known, setNumber);
@@ -86,6 +88,7 @@ export async function catalogPhotoTrials(
     .filter((_, at) => at % stride === 0)
     .map(({ facts, photo }) => ({
       row: ROWS["catalog-photo"],
+      path: join(photos, photo),
       image: () => shrunk(join(photos, photo)),
       set: facts,
     }));

@@ -8,7 +8,7 @@ export type SetFacts = Pick<
 
 export interface IndexedSet extends SetFacts {
   withdrawn: boolean;
-  /** Only the first `PHOTO_SUMMARY_BYTES` are kept in memory, so a source may leave off the rest. */
+  /** Only the first `PHOTO_SUMMARY_BYTES` are kept in memory, so the rest may be left off. */
   photoFeatures: Uint8Array | null;
 }
 

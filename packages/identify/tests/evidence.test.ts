@@ -45,6 +45,7 @@ test.each([
   [["LEGO", "Lighthouse Ferry", "1476 pcs"], "lego/91001"],
   [["Double Eagle", "No.C97012"], "cada/C97012W"],
   [["COBI", "9583"], "cobi/9583"],
+  [["COBI", "9583", "8+", "Made in the EU", "Elm Road", "39300"], "cobi/9583"],
   [["COBI-9583"], "cobi/9583"],
   [["M38-89256"], "sluban/M38-B9256"],
   [["nanoblock", "NBH_912"], "nanoblock/NBH--912"],
@@ -98,7 +99,7 @@ test("any text gives at most three candidates, in order, each between 0 and 1", 
   fc.assert(property, SEEDED);
 });
 
-test("a word needs no edit exactly where the text holds it, and one where a letter was dropped", () => {
+test("a word needs no edit only where the text holds it, and one for a dropped letter", () => {
   const letters = fc.stringMatching(/^[ab1]{1,6}$/);
   const property = fc.property(letters, letters, fc.nat(5), (word, text, at) => {
     expect(editsToFind(word, text) === 0).toBe(text.includes(word));

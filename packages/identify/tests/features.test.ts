@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { DESCRIPTOR_BYTES, PALETTE_BYTES } from "../src/photos/features";
+import { DESCRIPTOR_BYTES, MINIATURE_BYTES, PALETTE_BYTES } from "../src/photos/features";
 import {
   decodeFeatures,
   decodeSummary,
@@ -22,6 +22,7 @@ function madeUpFeatures(seed, spots) {
   const steps = noise(`places ${seed}`, 2 * spots);
   return {
     palette: noise(seed, PALETTE_BYTES),
+    miniature: noise(`miniature ${seed}`, MINIATURE_BYTES),
     places: Array.from({ length: spots }, (_, at) => ({
       x: steps[2 * at] * 1.5,
       y: steps[2 * at + 1] * 1.5,

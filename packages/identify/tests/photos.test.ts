@@ -35,15 +35,26 @@ test("does not know another model of the same colours, until its photo is added"
   expect(await confidentIds(drawModel(4))).toEqual(["cobi/90004"]);
 });
 
+test("knows a copy of a photo that has next to no detail", async () => {
+  const plate = drawPlain(120, 90, "green").extend({ left: 20, top: 20, background: "white" });
+  const photo = await plate.jpeg().toBuffer();
+  await addPictured("90005", photo);
+  const [first] = await identifier.identify(await sharp(photo).resize(100).toBuffer());
+  expect(first.catalogSetId).toBe("cobi/90005");
+});
+
 test("forgets a photo that was replaced, also by a blank one", async () => {
   await addPictured("90003", drawPlain(1, 1, "white").jpeg().toBuffer());
   expect(await confidentIds(drawModel(3))).toEqual([]);
 });
 
-test("does not take a box for the catalog's photo of its neighbour in the series", async () => {
-  const known = madeUpSet("cobi", "90010", "Heap", { pieces: 300 });
-  await addPictured(known.setNumber, boxOf(known));
-  expect(
-    await confidentIds(boxOf(known, { setNumber: "90018", name: "Pile", pieces: 310 })),
-  ).toEqual([]);
+test.each([
+  ["90010", "90018"],
+  ["9010", "9018"],
+])("does not take the catalog's photo of box %s for the lookalike box %s", async (known, other) => {
+  const set = madeUpSet("cobi", known, "Heap", { pieces: 300 });
+  await addPictured(known, boxOf(set));
+  const lookalike = boxOf(set, { setNumber: other, name: "Pile", pieces: 310 });
+  expect(await confidentIds(lookalike)).toEqual([]);
+  log.push({ ...set, withdrawn: true });
 });

@@ -16,6 +16,8 @@ export interface PrintedNumbers {
   numbers: Map<string, PrintedNumber>;
   /** The number that the box most likely bears as its own, in the catalog or not. */
   headline: PrintedNumber | undefined;
+  /** The same among four-digit numbers, which prove less: any may be a count or a scale. */
+  shortHeadline: PrintedNumber | undefined;
   pieceCounts: string[];
   /** Whether an age or a piece count says that this is a toy's box. */
   looksLikeBox: boolean;
@@ -27,8 +29,9 @@ const PIECE_COUNT = new RegExp(`(\\d+(?:[.,]\\d{3})?)\\+? ?${PIECES_WORD}[a-z/]*
 const AGE = /(?<![\w-])(?:ages ?)?\d{1,2}(?:\+|-\d{1,2}(?![\w-]))/;
 const NUMBER_LABEL = /\b(?:no|nr|art|item|set|model)(?![a-z])/g;
 const MAX_PARTS_OF_NUMBER = 3;
-/** As in 10305, C61042W and M38-B1101-04. Four digits alone may as well be a year or a count. */
+/** As in 10305, C61042W and M38-B1101-04. */
 const HEADLINE = /^(?:[1-9]\d{4,5}|[a-z](?:\d\d[a-z8])?\d{4,6}[a-z]?)$/;
+const SHORT_HEADLINE = /^(?!0|19|20)\d{4}$/;
 const HEADLINE_CERTAINTY = 0.9;
 /** How far a count may lie from a "pcs" on the next line, in heights of its digits. */
 const LABEL_REACH = 1.5;
@@ -73,18 +76,21 @@ export function printedNumbers(lines: readonly TextLine[], brandWords: string[])
   const others = lines.filter((line) => !counts.includes(line)).sort((a, b) => a.height - b.height);
   const numbers = others.flatMap((line) => numbersIn(line, brandWords));
   const alone = numbers.filter(({ standsAlone }) => standsAlone);
+  const tallestLike = (pattern: RegExp): PrintedNumber | undefined =>
+    alone.findLast(({ shape, line }) => {
+      const text = squeeze(withoutLabels(line));
+      return (
+        line.certainty >= HEADLINE_CERTAINTY && shape.length === text.length && pattern.test(text)
+      );
+    });
   const pieceCounts = [
     ...counts.map(({ text }) => text),
     ...lines.flatMap(({ text }) => fold(text).match(PIECE_COUNT)?.[1]?.replace(/\D/, "") ?? []),
   ];
   return {
     numbers: new Map([...numbers, ...alone].map((number) => [number.shape, number])),
-    headline: alone.findLast(({ shape, line }) => {
-      const text = squeeze(withoutLabels(line));
-      return (
-        line.certainty >= HEADLINE_CERTAINTY && shape.length === text.length && HEADLINE.test(text)
-      );
-    }),
+    headline: tallestLike(HEADLINE),
+    shortHeadline: brandWords.length ? tallestLike(SHORT_HEADLINE) : undefined,
     pieceCounts,
     looksLikeBox: pieceCounts.length > 0 || lines.some(({ text }) => AGE.test(fold(text))),
   };

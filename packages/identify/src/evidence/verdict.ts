@@ -50,7 +50,7 @@ export function rankSuspects(
 ): Suspect[] {
   return catalog
     .all()
-    .filter((set) => matches.get(set.id)?.coverage || isMentioned(set, box, catalog))
+    .filter((set) => matches.has(set.id) || isMentioned(set, box, catalog))
     .map((set) => ({ set, odds: oddsOf(set, box, catalog, matches.get(set.id)) }))
     .sort((a, b) => b.odds - a.odds);
 }

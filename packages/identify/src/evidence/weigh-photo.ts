@@ -9,13 +9,18 @@ const SPOTS_FOR_HALF = 4;
 const SPOTS_FOR_HALF_ON_BOX = 10;
 /** Finding all of a photo, and not only a part, tells it from the others of its series. */
 const COVERAGE_WEIGHT = 6;
+const SAMENESS_WEIGHT = 6.5;
 
 /** Colour is no evidence by itself; it only says how much the spots are to be trusted. */
 export function weighPhoto(
-  { ownSpots, coverage, colorLikeness }: PhotoMatch,
+  { ownSpots, coverage, colorLikeness, sameness }: PhotoMatch,
   { brandsNamed, brandsHinted }: BoxText,
 ): number {
   const half = brandsNamed.size || brandsHinted.size ? SPOTS_FOR_HALF_ON_BOX : SPOTS_FOR_HALF;
   const spots = ownSpots * colorLikeness ** 2;
-  return (MAX_SPOTS_WEIGHT * spots) / (spots + half) + COVERAGE_WEIGHT * coverage ** 2;
+  return (
+    (MAX_SPOTS_WEIGHT * spots) / (spots + half) +
+    COVERAGE_WEIGHT * coverage ** 2 +
+    SAMENESS_WEIGHT * sameness
+  );
 }

@@ -30,6 +30,8 @@ const WEIGHT = {
 const LONG_NUMBER = 8;
 const MIN_LENGTH_OF_NEAR_NUMBER = 5;
 const MAX_CERTAINTY_OF_MISREADING = 0.94;
+/** A number this much taller than the headline shows it to be small print, like a postcode. */
+const MIN_LEAD_IN_HEIGHT = 1.3;
 const YEAR = /^(?:19[5-9]|20[0-3])\d$/;
 
 function weighPrinted(printed: PrintedNumber | undefined): number {
@@ -54,8 +56,8 @@ function weighMisreadNumber({ number }: KnownSet, { numbers, headline }: BoxText
   if (headline || number.length < MIN_LENGTH_OF_NEAR_NUMBER) return 0;
   let edits = number.length;
   for (const { shape, line } of numbers.values()) {
-    if (line.certainty > MAX_CERTAINTY_OF_MISREADING || Math.abs(shape.length - number.length) > 2)
-      continue;
+    if (line.certainty > MAX_CERTAINTY_OF_MISREADING) continue;
+    if (Math.abs(shape.length - number.length) >= WEIGHT.nearLongNumber.length) continue;
     edits = Math.min(edits, Math.max(editsToFind(number, shape), shape.length - number.length));
   }
   if (number.length >= LONG_NUMBER) return WEIGHT.nearLongNumber[edits] ?? 0;
@@ -71,8 +73,13 @@ function weighName({ nameWords }: KnownSet, box: BoxText, catalog: KnownSets): n
 }
 
 /** Box backs advertise other sets, so a number counts for less beside a taller one. */
-export function bearsAnotherNumber({ number, digits }: KnownSet, { headline }: BoxText): boolean {
-  return headline !== undefined && headline.digits !== digits && !number.includes(headline.shape);
+export function bearsAnotherNumber(set: KnownSet, box: BoxText): boolean {
+  const other = box.headline ?? box.shortHeadline;
+  if (!other || set.number.includes(other.shape)) return false;
+  if ([set.digits, set.pieces, ...set.nameWords].includes(other.digits)) return false;
+  if (other === box.shortHeadline)
+    return !weighExactNumber(set, box) && !weighMisreadNumber(set, box);
+  return other.line.height * MIN_LEAD_IN_HEIGHT > (box.numbers.get(set.number)?.line.height ?? 0);
 }
 
 function weighBrand({ brandId }: KnownSet, { brandsNamed, brandsHinted }: BoxText): number {

@@ -3,6 +3,7 @@ import { isWithin } from "../reading/region";
 import { sumOf } from "../sum";
 import type { PhotoFeatures, Sight } from "./features";
 import { findFaces } from "./geometry";
+import { sameness } from "./miniature";
 import { areTwins, pairSpots } from "./pair-spots";
 import { paletteLikeness } from "./palette";
 import type { Lead } from "./photo-index";
@@ -14,6 +15,7 @@ export interface PhotoMatch {
   /** The share of the photo's spots that were found on one face, lettering and all. */
   coverage: number;
   colorLikeness: number;
+  sameness: number;
 }
 
 export interface Fit extends Omit<PhotoMatch, "ownSpots"> {
@@ -52,6 +54,7 @@ export function fitPhoto(sight: Sight, { setId, turn }: Lead, photo: PhotoFeatur
     byChance: PAIRS_BY_CHANCE + CHANCE_PER_STRAY_TWIN * strayTwins.length,
     coverage: (faces[0]?.length ?? 0) / (photo.places.length || 1),
     colorLikeness: paletteLikeness(photo.palette, sight.palette),
+    sameness: sameness(sight.miniature, photo.miniature),
   };
 }
 

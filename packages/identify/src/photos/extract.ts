@@ -2,6 +2,7 @@ import { withMats } from "../opencv";
 import type { Picture } from "../picture";
 import { describeSpots } from "./descriptor";
 import type { PhotoFeatures, Sight } from "./features";
+import { miniatureOf } from "./miniature";
 import { paletteOf } from "./palette";
 import { findSpots } from "./spots";
 import { subjectOf } from "./subject";
@@ -17,7 +18,12 @@ export function featuresOf(photo: Picture): PhotoFeatures {
   return withMats((own) => {
     const { image } = subjectOf(photo, CATALOG_PIXELS, own);
     const spots = findSpots(image, CATALOG_SPOTS);
-    return { places: spots, descriptors: describeSpots(spots, 0), palette: paletteOf(image) };
+    return {
+      places: spots,
+      descriptors: describeSpots(spots, 0),
+      palette: paletteOf(image),
+      miniature: miniatureOf(image),
+    };
   });
 }
 
@@ -35,6 +41,6 @@ export function sightOf(picture: Picture): Sight {
       });
       return { places, descriptors: describeSpots(spots, angle) };
     });
-    return { turns, palette: paletteOf(image) };
+    return { turns, palette: paletteOf(image), miniature: miniatureOf(image) };
   });
 }

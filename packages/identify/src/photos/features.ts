@@ -2,6 +2,7 @@ export const DESCRIPTOR_BYTES = 64;
 /** The length of every descriptor, taken as a vector. */
 export const DESCRIPTOR_NORM = 200;
 export const PALETTE_BYTES = 216;
+export const MINIATURE_BYTES = 300;
 
 export interface Place {
   x: number;
@@ -17,6 +18,7 @@ export interface Spots {
 
 export interface PhotoFeatures extends Spots {
   palette: Uint8Array;
+  miniature: Uint8Array;
 }
 
 /** A user's picture, whose places are in its own pixels. */
@@ -24,4 +26,5 @@ export interface Sight {
   /** Its spots as they look when it is turned back by none, one, two and three quarters. */
   turns: Spots[];
   palette: Uint8Array;
+  miniature: Uint8Array;
 }

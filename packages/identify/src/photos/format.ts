@@ -1,4 +1,10 @@
-import { DESCRIPTOR_BYTES, PALETTE_BYTES, type PhotoFeatures, type Place } from "./features";
+import {
+  DESCRIPTOR_BYTES,
+  MINIATURE_BYTES,
+  PALETTE_BYTES,
+  type PhotoFeatures,
+  type Place,
+} from "./features";
 import { signaturesOf } from "./signature";
 
 /** What the index holds of a photo: its colours, and its strongest spots in short. */
@@ -9,17 +15,18 @@ export interface PhotoSummary {
 }
 
 /** Raise this with any change to the features or their layout: others are passed over. */
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 const SUMMARY_SPOTS = 400;
 const STEPS_PER_PIXEL = 16;
 const ROUGH_PIXELS = 10;
 const ROUGH_SIZES_PER_OCTAVE = 3;
 
-// The version and the count of spots, then the summary, then every place and every descriptor.
+// The version and the count of spots, the summary, the miniature, every place, every descriptor.
 const PALETTE_AT = 4;
 const SIGNATURES_AT = PALETTE_AT + PALETTE_BYTES;
 const ROUGH_PLACES_AT = SIGNATURES_AT + 8 * SUMMARY_SPOTS;
 export const PHOTO_SUMMARY_BYTES = ROUGH_PLACES_AT + 2 * SUMMARY_SPOTS;
+const PLACES_AT = PHOTO_SUMMARY_BYTES + MINIATURE_BYTES;
 
 /** A place in 16 bits: six for each of x and y, and four for the size. */
 function toRoughPlace({ x, y, size }: Place): number {
@@ -36,8 +43,9 @@ export function fromRoughPlace(bits: number): Place {
   };
 }
 
-export function encodeFeatures({ palette, places, descriptors }: PhotoFeatures): Uint8Array {
-  const descriptorsAt = PHOTO_SUMMARY_BYTES + 6 * places.length;
+export function encodeFeatures(features: PhotoFeatures): Uint8Array {
+  const { palette, miniature, places, descriptors } = features;
+  const descriptorsAt = PLACES_AT + 6 * places.length;
   const buffer = new ArrayBuffer(descriptorsAt + descriptors.length);
   const signatures = signaturesOf(descriptors.subarray(0, SUMMARY_SPOTS * DESCRIPTOR_BYTES));
   const steps = places
@@ -47,7 +55,8 @@ export function encodeFeatures({ palette, places, descriptors }: PhotoFeatures):
   new Uint8Array(buffer, PALETTE_AT).set(palette);
   new Int32Array(buffer, SIGNATURES_AT, signatures.length).set(signatures);
   new Uint16Array(buffer, ROUGH_PLACES_AT).set(places.slice(0, SUMMARY_SPOTS).map(toRoughPlace));
-  new Uint16Array(buffer, PHOTO_SUMMARY_BYTES).set(steps);
+  new Uint8Array(buffer, PHOTO_SUMMARY_BYTES).set(miniature);
+  new Uint16Array(buffer, PLACES_AT).set(steps);
   new Int8Array(buffer, descriptorsAt).set(descriptors);
   return new Uint8Array(buffer);
 }
@@ -74,15 +83,16 @@ export function decodeSummary(bytes: Uint8Array): PhotoSummary | undefined {
 export function decodeFeatures(bytes: Uint8Array): PhotoFeatures | undefined {
   const file = open(bytes);
   if (!file) return undefined;
-  const steps = new Uint16Array(file.buffer, PHOTO_SUMMARY_BYTES, 3 * file.spots);
+  const steps = new Uint16Array(file.buffer, PLACES_AT, 3 * file.spots);
   const pixels = (at: number): number => (steps[at] ?? 0) / STEPS_PER_PIXEL;
   return {
     palette: new Uint8Array(file.buffer, PALETTE_AT, PALETTE_BYTES),
+    miniature: new Uint8Array(file.buffer, PHOTO_SUMMARY_BYTES, MINIATURE_BYTES),
     places: Array.from({ length: file.spots }, (_, at) => ({
       x: pixels(3 * at),
       y: pixels(3 * at + 1),
       size: pixels(3 * at + 2),
     })),
-    descriptors: new Int8Array(file.buffer, PHOTO_SUMMARY_BYTES + steps.byteLength),
+    descriptors: new Int8Array(file.buffer, PLACES_AT + steps.byteLength),
   };
 }

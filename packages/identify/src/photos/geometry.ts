@@ -48,7 +48,7 @@ export function movesWith(anchor: Pair, pair: Pair, slack: number): boolean {
   return length(missX, missY) < slack + SKEW * Math.min(REACH, length(right, down));
 }
 
-/** Fits an affine map to `pairs` by least squares, and returns a test of whether a pair obeys it. */
+/** Fits an affine map to `pairs` by least squares, and tells whether a pair obeys it. */
 function fitAffine(pairs: Pair[], roughZoom: number, slackFactor: number): (pair: Pair) => boolean {
   type Offset = (pair: Pair) => number;
   const fromMean = (value: Offset): Offset => {

@@ -35,7 +35,7 @@ function squaredDistance(
   return sum;
 }
 
-/** The spots among `words` whose signature is near the given one. Most of the time is spent here. */
+/** The spots among `words` whose signature is near the given one. This is the hot loop. */
 function nearSignatures(words: Int32Array, first: number, second: number): number[] {
   const spots: number[] = [];
   for (let at = 0; at < words.length; at += 2) {

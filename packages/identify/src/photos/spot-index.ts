@@ -26,7 +26,7 @@ const SPARE_FACTOR = 3;
 /** A search also tries every flip of the key's least certain bits. */
 const DOUBTFUL_BITS = 5;
 const MAX_DIFFERING_BITS = 13;
-/** Bounds the time of a search. The keys that this passes over are those too common to tell much. */
+/** Bounds the time of a search. The keys that it passes over are too common to tell much. */
 const MAX_SPOTS_SEARCHED = 5000;
 const MAX_NEIGHBORS = 16;
 

@@ -91,7 +91,7 @@ function viewBetween(left: number, top: number, right: number, bottom: number): 
   return { x: left + length / 2, y: top + height / 2, length, height, angle: 0 };
 }
 
-/** Where a box is far away, its logo is read and its number is not: that part is worth enlarging. */
+/** Where a box is far away, its logo is read and its number is not: that part is enlarged. */
 function closerView(lines: TextLine[], { width, height }: Picture): Region | undefined {
   const words = lines.filter(isWord);
   if (!words.length || words.some(({ text }) => /\d{4}/.test(text))) return undefined;

@@ -11,7 +11,7 @@ export interface Pool<Module extends Tasks<Module>> {
   close(): Promise<void>;
 }
 
-/** V8 lets garbage pile up in proportion to its limits, which by default follow the machine's memory. */
+/** V8 lets garbage pile up in proportion to its limits, which are gigabytes by default. */
 const HEAP_LIMITS = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 };
 
 /** No thread starts before the first task. */
