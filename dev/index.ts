@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./browser/screens.css";
 import { registerRootComponent } from "expo";
 import { Workbench } from "./browser/Workbench";
 

@@ -1,11 +1,16 @@
 import { Failure, fromUnits, type Money, toUnits } from "@studshelf/core";
-import { intlFormat } from "date-fns/intlFormat";
-import { parseISO } from "date-fns/parseISO";
 import pluralize from "pluralize";
 
 const UNITS_PER_CENT = 100n;
 
 const numbers = new Intl.NumberFormat();
+// A day is read and shown in UTC, so no time zone can move it.
+const days = new Intl.DateTimeFormat(undefined, {
+  day: "numeric",
+  month: "short",
+  year: "numeric",
+  timeZone: "UTC",
+});
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
 export const formatNumber = (value: number): string => numbers.format(value);
@@ -37,8 +42,7 @@ export function formatMoney({ amount, currency }: Money): string {
 /** A piece costs a few cents, so this shows a third place. */
 export const formatPiecePrice = (price: Money): string => inCurrency(price, 3);
 
-export const formatDay = (day: string): string =>
-  intlFormat(parseISO(day), { day: "numeric", month: "short", year: "numeric" });
+export const formatDay = (day: string): string => days.format(new Date(day));
 
 /** Joins the parts that are known. */
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>

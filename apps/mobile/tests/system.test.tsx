@@ -73,3 +73,13 @@ test("the connection is the system's word, asked for again on return, with no pi
   onAppState("active");
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
+
+test("a link that starts a signed-out app opens once the user has signed in", async () => {
+  openAuthSessionAsync.mockResolvedValue({
+    type: "success",
+    url: `${SIGN_IN_RETURN_LINK}?idToken=any`,
+  });
+  await openApp("/catalog/cobi/T-100", { signedIn: false });
+  await press("Continue with Apple");
+  expect(screen.getByText("Add to wishlist")).toBeVisible();
+});

@@ -8,7 +8,7 @@ import {
   StyleSheet,
   View,
 } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { type Edges, SafeAreaView } from "react-native-safe-area-context";
 import { layout } from "./layout";
 import { RoundButton } from "./RoundButton";
 import { Txt } from "./Txt";
@@ -31,10 +31,12 @@ export function Column({ contentContainerStyle, ...scroll }: ScrollViewProps): R
 }
 
 /** The whole display, clear of the system's bars and the keyboard. */
-export function Frame({ children }: { children: ReactNode }): ReactElement {
+export function Frame({ edges, children }: { edges?: Edges; children: ReactNode }): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <SafeAreaView style={layout.fill}>{children}</SafeAreaView>
+      <SafeAreaView edges={edges} style={layout.fill}>
+        {children}
+      </SafeAreaView>
     </KeyboardAvoidingView>
   );
 }

@@ -1,17 +1,10 @@
 import { corner, gap, palette } from "@studshelf/design";
 import { usePathname } from "expo-router";
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { provided } from "@/hooks/provided";
+import { useBackButton } from "@/hooks/use-back-button";
 import { layout } from "./layout";
 import { Rising } from "./Rising";
 import { RoundButton } from "./RoundButton";
@@ -43,14 +36,7 @@ function Sheet({ title, content, dismiss }: SheetProps): ReactElement {
     if (path !== openedOn.current) dismiss();
   }, [path, dismiss]);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      dismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, [dismiss]);
+  useBackButton(dismiss);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + gap.xxl }]}>

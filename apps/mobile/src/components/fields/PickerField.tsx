@@ -1,7 +1,7 @@
 import { searchWords } from "@studshelf/core";
 import { corner, gap, palette } from "@studshelf/design";
 import { type ReactElement, useMemo, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../Icon";
@@ -9,6 +9,7 @@ import { layout } from "../layout";
 import { RoundButton } from "../RoundButton";
 import { Row } from "../Row";
 import { Txt } from "../Txt";
+import { useSheets } from "../use-sheets";
 import { Field, type FieldProps } from "./Field";
 import { Opener } from "./Opener";
 import { SearchField } from "./SearchField";
@@ -56,11 +57,18 @@ export function PickerField({
   const dropdown = useRef<IDropdownRef>(null);
   const [typed, setTyped] = useState("");
   const { top } = useSafeAreaInsets();
+  const { choose } = useSheets();
   const fitting = useMemo(() => matching(options, typed), [options, typed]);
   const close = (): void => dropdown.current?.close();
 
-  const open = (): void => dropdown.current?.open();
   const chosen = options.find((option) => option.value === value)?.label;
+
+  async function open(): Promise<void> {
+    // VoiceOver sees the dropdown's whole modal as one element, so it gets a sheet instead.
+    const hasVoiceOver = Platform.OS === "ios" && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (hasVoiceOver) onChange((await choose(field.label, fitting, chosen)) ?? value);
+    else dropdown.current?.open();
+  }
 
   const picker = (
     <Dropdown
@@ -130,9 +138,14 @@ const styles = StyleSheet.create({
   unused: { display: "none" },
   // At the top, and short enough to stay above the keyboard.
   list: {
-    width: 328,
+    position: "absolute",
+    top: gap.lg,
+    left: gap.lg,
+    right: gap.lg,
+    width: "auto",
+    maxWidth: 400,
     height: 380,
-    marginBottom: "auto",
+    marginHorizontal: "auto",
     padding: gap.md,
     borderRadius: corner.large,
     borderColor: palette.outline,

@@ -1,5 +1,7 @@
 import type { OwnedSet } from "@studshelf/core";
+import { useIsFocused } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
+import { useBackButton } from "@/hooks/use-back-button";
 
 export interface Selection {
   /** Nothing while the user is not selecting. */
@@ -13,6 +15,8 @@ export interface Selection {
 
 export function useSelection(shown: readonly OwnedSet[]): Selection {
   const [ids, setIds] = useState<ReadonlySet<string>>();
+  const end = (): void => setIds(undefined);
+  useBackButton(useIsFocused() && ids ? end : undefined);
   return {
     ids,
     sets: useMemo(() => (ids ? shown.filter((set) => ids.has(set.id)) : []), [shown, ids]),
@@ -23,6 +27,6 @@ export function useSelection(shown: readonly OwnedSet[]): Selection {
         return next.delete(id) ? next : next.add(id);
       });
     }, []),
-    end: () => setIds(undefined),
+    end,
   };
 }

@@ -1,4 +1,5 @@
-import { Redirect, Stack, usePathname } from "expo-router";
+import { Redirect, Stack, useNavigation, usePathname } from "expo-router";
+import { findFocusedRoute } from "expo-router/react-navigation";
 import { type ReactElement, useEffect } from "react";
 import { CelebrationHost } from "../badges/CelebrationHost";
 import { UserContext, useSession } from "../session/session-context";
@@ -6,14 +7,16 @@ import { ShelfProvider } from "../shelf/ShelfProvider";
 import { SyncProvider } from "../sync/SyncProvider";
 
 /** The pages that links lead to. They mean the same whoever signs in. */
-const LINKED = /^\/(catalog|collector)\//;
+const LINKED = /^\/?((catalog|collector)\/.+)/;
 
 function ToSignIn(): ReactElement {
   const { destination } = useSession();
-  const path = usePathname();
+  const [shown, state] = [usePathname(), useNavigation().getState()];
+  // When a link starts the app on Android, the navigator has it before the pathname does.
+  const link = LINKED.exec((state && findFocusedRoute(state)?.path) ?? shown)?.[1];
   useEffect(() => {
-    if (LINKED.test(path)) destination.current = path;
-  }, [destination, path]);
+    if (link) destination.current = `/${link}`;
+  }, [destination, link]);
   return <Redirect href="/sign-in" />;
 }
 

@@ -2,9 +2,9 @@ import { corner, gap, palette } from "@studshelf/design";
 import { router } from "expo-router";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 import { layout } from "@/components/layout";
 import { RoundButton } from "@/components/RoundButton";
+import { Frame } from "@/components/Screen";
 import { Txt } from "@/components/Txt";
 import { OwnAvatar } from "../photos/Avatar";
 import { SyncIndicator } from "../sync/SyncIndicator";
@@ -53,15 +53,14 @@ export function TabScreen({
   children: ReactNode;
 }): ReactElement {
   return (
-    <SafeAreaView edges={["top", "left", "right"]} style={styles.screen}>
+    <Frame edges={["top", "left", "right"]}>
       <Header title={title} />
       {children}
-    </SafeAreaView>
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: palette.canvas },
   header: { ...layout.row, ...layout.gutter, paddingVertical: gap.md },
   dot: {
     position: "absolute",

@@ -1,4 +1,5 @@
 import { CODE_MINUTES, codeLoginSchema, type Session } from "@studshelf/core";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
 import { Submit } from "@/components/fields/Submit";
@@ -20,6 +21,7 @@ interface StepProps {
 
 function CodeStep({ email, action, redeem, onBack }: StepProps): ReactElement {
   const { api, begin } = useSession();
+  usePreventRemove(true, onBack);
   const toast = useToast();
   const form = useForm(codeSchema, { code: "" });
   const finish = form.submit(async ({ code }) => begin(await redeem(code)));
