@@ -13,7 +13,7 @@ const CURES: Record<string, string> = {
 };
 
 /** A database on DATABASE_URL's server or, without one, on the server that `psql` would reach. */
-export function databaseUrl(name: string): string {
+function databaseUrl(name: string): string {
   if (DATABASE_URL) return DATABASE_URL.replace(/^([^/]+\/\/[^/?]*)[^?]*/, `$1/${name}`);
   const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
   const server = { host: PGHOST ?? socket ?? "localhost", port: PGPORT, user: PGUSER };

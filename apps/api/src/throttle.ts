@@ -7,7 +7,7 @@ import { sha256 } from "./auth/secrets";
 const [MINUTE, HOUR] = [60, 3600];
 
 /** `points` requests in `duration` seconds. `docs/limits.md` lists them for operators. */
-export const RATES = {
+const RATES = {
   codesPerEmail: { points: 5, duration: 10 * MINUTE },
   codesPerEmailDaily: { points: 20, duration: 24 * HOUR },
   codesPerAddress: { points: 300, duration: 10 * MINUTE },
@@ -21,7 +21,7 @@ export const RATES = {
   rebrickable: { points: 90, duration: MINUTE },
 } as const;
 
-export type RateName = keyof typeof RATES;
+type RateName = keyof typeof RATES;
 
 export type LimiterFactory = (rate: {
   keyPrefix: string;

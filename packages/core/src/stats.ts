@@ -12,7 +12,7 @@ export interface BrandStats {
   pricePerPiece: Money | null;
 }
 
-export interface MonthStats {
+interface MonthStats {
   /** In the currency of the collection's headline spending. */
   spent: string;
   built: number;

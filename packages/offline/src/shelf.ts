@@ -23,7 +23,7 @@ interface ShelfOptions extends Device, Pick<Link, "api" | "files" | "onAccount">
   storage: KeyValueStorage;
 }
 
-export interface Saved {
+interface Saved {
   awards: BadgeAward[];
   undo(): Promise<Saved>;
 }

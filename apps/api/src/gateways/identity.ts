@@ -15,9 +15,9 @@ const claimsSchema = z.object({
 
 const tokensSchema = z.object({ id_token: z.string(), refresh_token: z.string().optional() });
 
-export type Claims = z.infer<typeof claimsSchema>;
+type Claims = z.infer<typeof claimsSchema>;
 
-export interface Person {
+interface Person {
   subject: string;
   nonce: string;
   name: string | undefined;

@@ -1,7 +1,7 @@
 import { CODE_MINUTES } from "@studshelf/core";
 import { createTransport } from "nodemailer";
 
-export interface CodeMessage {
+interface CodeMessage {
   to: string;
   code: string;
   /** No reply may tell this, so the message does. */

@@ -4,7 +4,7 @@ import type { Db } from "../db/connection";
 import { feedback, identities, mailedCodes, sessions, users } from "../db/schema/accounts";
 import { submissions } from "../db/schema/community";
 
-export type NewUser = Pick<User, "email" | "displayName" | "currency"> & { passwordHash?: string };
+type NewUser = Pick<User, "email" | "displayName" | "currency"> & { passwordHash?: string };
 export type ProfileChanges = Checked<"updateAccount">["body"] & { isCurator?: boolean };
 
 export interface Identity {

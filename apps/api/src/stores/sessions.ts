@@ -4,7 +4,7 @@ import type { Db } from "../db/connection";
 import { sessions, users } from "../db/schema/accounts";
 import { userColumns } from "./accounts";
 
-export type StoredSession = typeof sessions.$inferSelect;
+type StoredSession = typeof sessions.$inferSelect;
 
 export interface SessionStore {
   add(session: StoredSession): Promise<void>;

@@ -25,7 +25,7 @@ export type NewSubmission = Pick<
   "id" | "kind" | "catalogSetId" | "payload" | "photoPath"
 > & { userId: string; setKey: string };
 
-export interface Approval {
+interface Approval {
   id: string;
   curatorId: string;
   payload: Submission["payload"];

@@ -5,6 +5,9 @@ import { Keyboard } from "react-native";
 /** FlashList would otherwise hold the old first row in place, and hide a new one above it. */
 const LET_ROWS_MOVE = { disabled: true };
 
+/** Points beyond the display in which rows are ready. FlashList's default differs by platform. */
+const DRAWN_AHEAD = 250;
+
 interface Props<Item> extends FlashListProps<Item> {
   /** Names the search, filter and order. When it changes, the list returns to its top. */
   view?: string;
@@ -19,6 +22,7 @@ export function LongList<Item>({ view, ...props }: Props<Item>): ReactElement {
     <FlashList
       ref={list}
       tabIndex={0}
+      drawDistance={DRAWN_AHEAD}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       onScrollBeginDrag={Keyboard.dismiss}

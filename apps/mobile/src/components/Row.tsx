@@ -32,6 +32,23 @@ interface Props {
   onPress(): unknown;
 }
 
+export function RowText({
+  label,
+  hint,
+  tone,
+}: Pick<Props, "label" | "hint" | "tone">): ReactElement {
+  return (
+    <View style={layout.fill}>
+      <Txt tone={tone}>{label}</Txt>
+      {hint && (
+        <Txt kind="note" tone="secondary">
+          {hint}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
 /** A row that leads somewhere or does something. */
 export function Row({
   label,
@@ -52,14 +69,7 @@ export function Row({
       style={({ pressed }) => [styles.row, pressed && layout.pressed]}
     >
       {icon ? <Icon name={icon} tone={tone ?? "secondary"} /> : leading}
-      <View style={layout.fill}>
-        <Txt tone={tone}>{label}</Txt>
-        {hint ? (
-          <Txt kind="note" tone="secondary">
-            {hint}
-          </Txt>
-        ) : null}
-      </View>
+      <RowText label={label} hint={hint} tone={tone} />
       {value ? (
         <Txt tone="secondary" numberOfLines={1} style={styles.name}>
           {value}

@@ -2,7 +2,7 @@ import { corner, gap, palette } from "@studshelf/design";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { layout } from "./layout";
-import { Txt } from "./Txt";
+import { RowText } from "./Row";
 import { useAction } from "./use-action";
 
 interface Props {
@@ -23,14 +23,7 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactElement {
       onPress={() => change(!value)}
       style={styles.row}
     >
-      <View style={layout.fill}>
-        <Txt>{label}</Txt>
-        {hint ? (
-          <Txt kind="note" tone="secondary">
-            {hint}
-          </Txt>
-        ) : null}
-      </View>
+      <RowText label={label} hint={hint} />
       <View style={[styles.track, value && styles.on, busy && styles.moving]}>
         <View style={styles.knob} />
       </View>

@@ -14,7 +14,7 @@ import { Field, type FieldProps } from "./Field";
 import { Opener } from "./Opener";
 import { SearchField } from "./SearchField";
 
-export interface PickerOption {
+interface PickerOption {
   value: string;
   label: string;
   /** Shown beside the label, and searched with it. */
