@@ -31,6 +31,7 @@ export function memoryAccounts(memory: Memory): AccountStore {
         badges: [],
         alerts: new Map(),
         dayOffset: 0,
+        generation: randomUUID(),
       });
       return user;
     },

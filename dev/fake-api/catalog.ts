@@ -5,12 +5,13 @@ import {
   type CatalogSet,
   indexWords,
   joinCatalog,
+  joinedWords,
   LIMITS,
-  LIST_NAMES,
   mainDigits,
   queryWords,
+  respellingsOf,
   setKey,
-  typoVariants,
+  spellingsOf,
 } from "@studshelf/core";
 import type { CatalogSource } from "@studshelf/identify";
 import type { Listing, Memory } from "./memory";
@@ -39,16 +40,11 @@ export function list(
     set,
     revision,
   });
-  for (const { rows } of memory.accounts.values()) {
-    for (const name of LIST_NAMES) {
-      for (const row of rows[name].values()) {
-        if (!row.version || setKey(row.version.fields) !== key) continue;
-        const { fields } = row.version;
-        const { catalog, inherited, ...filled } = joinCatalog(fields, more.withdrawn ? set : null);
-        Object.assign(fields, filled);
-        row.revision = revision;
-      }
-    }
+  for (const row of memory.rowsOf(key)) {
+    const { fields } = row.version;
+    const { catalog, inherited, ...filled } = joinCatalog(fields, more.withdrawn ? set : null);
+    Object.assign(fields, filled);
+    row.revision = revision;
   }
   return set;
 }
@@ -67,18 +63,21 @@ export function memoryCatalog(memory: Memory, brands: Brand[]): CatalogStore {
         ),
       }));
     const matching = (spellings: string[][]): typeof indexed =>
-      indexed.filter(({ own, theme }) =>
+      indexed.filter(({ set, own, theme }) =>
         spellings.every((ofWord) =>
-          [...own, ...theme].some((word) => ofWord.some((spelling) => word.startsWith(spelling))),
+          [...own, ...theme, joinedWords(set.name)].some((word) =>
+            ofWord.some((spelling) => word.startsWith(spelling)),
+          ),
         ),
       );
     const merit = ({ set, own }: (typeof indexed)[number]): number =>
       2 * Number(typed.includes(set.setNumber.toLowerCase())) +
+      Number(joinedWords(set.name) === joinedWords(query)) +
       Number(typed.every((word) => own.includes(word)));
 
-    const exact = matching(typed.map((word) => [word]));
-    return (exact.length ? exact : matching(typed.map((word) => [word, ...typoVariants(word)])))
-      .sort((a, b) => merit(b) - merit(a) || a.set.name.length - b.set.name.length)
+    const exact = matching(typed.map(spellingsOf));
+    return (exact.length ? exact : matching(typed.map((word) => [word, ...respellingsOf(word)])))
+      .sort((a, b) => merit(b) - merit(a) || (b.set.pieces ?? 0) - (a.set.pieces ?? 0))
       .map(({ set }) => set);
   }
 

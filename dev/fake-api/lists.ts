@@ -12,9 +12,14 @@ import {
 import type { Memory } from "./memory";
 
 export function memoryLists(memory: Memory): ListStore {
-  const generation = randomUUID();
   return {
-    generation: async () => generation,
+    async standing(userId, list, rowId) {
+      const { generation, rows } = memory.account(userId);
+      return { generation, rowRevision: rows[list].get(rowId)?.revision ?? 0 };
+    },
+    async renewGeneration(userId) {
+      memory.account(userId).generation = randomUUID();
+    },
     badges: async (userId) => memory.account(userId).badges,
     tally: async (userId) => tallyOf(memory.entries(userId, "owned")),
 

@@ -16,6 +16,7 @@ import {
   type Submission,
   setKey,
   type User,
+  type Version,
 } from "@studshelf/core";
 
 export interface Account {
@@ -28,6 +29,7 @@ export interface Account {
   badges: BadgeAward[];
   alerts: Map<string, NonNullable<DatedWish["alert"]>>;
   dayOffset: number;
+  generation: string;
 }
 
 export interface Listing {
@@ -54,6 +56,18 @@ export class Memory {
 
   findAccount(matches: (account: Account) => boolean): Account | undefined {
     return [...this.accounts.values()].find(matches);
+  }
+
+  /** Everyone's rows of one set, in both lists. */
+  rowsOf(key: string): (Required<Pick<RowState, "version">> & { revision: number })[] {
+    return [...this.accounts.values()]
+      .flatMap(({ rows }): (RowState & { revision: number })[] => [
+        ...rows.owned.values(),
+        ...rows.wishlist.values(),
+      ])
+      .filter((row): row is typeof row & { version: Version } =>
+        Boolean(row.version && setKey(row.version.fields) === key),
+      );
   }
 
   listedSets(): CatalogSet[] {

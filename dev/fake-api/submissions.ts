@@ -6,6 +6,7 @@ import {
   LIMITS,
   NUMBER_TAKEN,
   PENDING_CAP_REACHED,
+  pick,
   proposedFacts,
   type Submission,
   setKey,
@@ -67,7 +68,11 @@ export function memorySubmissions(memory: Memory): SubmissionStore {
       const { kind, current } = shown({ ...stored, setKey: key });
       const facts = factsAfter(current, proposedFacts({ kind, current, payload }));
       if (current && setKey(current) !== setKey(facts)) {
-        if (memory.catalog.has(setKey(facts))) throw new Failure("conflict", NUMBER_TAKEN);
+        if (memory.listed(setKey(facts))) throw new Failure("conflict", NUMBER_TAKEN);
+        for (const { version } of memory.rowsOf(setKey(current))) {
+          if (["", current.name].includes(version.fields.name))
+            Object.assign(version.fields, pick(facts, ["brandId", "setNumber"]));
+        }
         list(memory, { ...current, id: `${current.id}-old` }, { withdrawn: true });
       }
       const imagePath = photo?.imagePath ?? current?.imagePath ?? null;

@@ -61,6 +61,59 @@ test("a set that the server refuses keeps its wish, and holds nothing else up", 
   });
 });
 
+test("undoing a delete keeps what another device edited meanwhile", async () => {
+  const user = await world.signUp();
+  await addSets(user, { name: "Mill" });
+  const [mine, other] = [await syncedDevice(user), await syncedDevice(user)];
+  await other.save([changing("owned", named(other, "Mill"), { notes: "from the other" })]);
+  await other.sync("edits");
+  const { undo } = await mine.save([removing("owned", named(mine, "Mill"))]);
+  await mine.sync("edits").then(undo);
+  expect(mine.snapshot().owned).toMatchObject([{ name: "Mill" }]);
+  await mine.sync("edits");
+  expect(mine.snapshot().owned).toMatchObject([{ notes: "from the other" }]);
+});
+
+test("a second Got it without a price keeps the first one's", async () => {
+  const user = await world.signUp();
+  const [id] = await addWishes(user, {});
+  const [first, second] = [await syncedDevice(user), await syncedDevice(user)];
+  await first.save([aSet({ price: "80.00", currency: "DKK" }, { id })]);
+  await first.sync("edits");
+  await second.save([aSet({}, { id })]);
+  await second.sync("edits");
+  expect(await onServer(user)).toMatchObject([{ price: "80.00", currency: "DKK" }]);
+});
+
+test("a fast clock dates nothing in the future, and once it is put right, later edits still win", async () => {
+  const user = await world.signUp();
+  let ahead = 3_600_000;
+  const fast = await openDevice(user, undefined, () => Date.now() + ahead);
+  await fast.save([aSet({ name: "Mill" })]);
+  await fast.sync("edits");
+  const other = await syncedDevice(user);
+  await other.save([changing("owned", named(other, "Mill"), { notes: "older" })]);
+  await other.sync("edits");
+
+  ahead = 0;
+  await fast.save([changing("owned", named(fast, "Mill"), { notes: "newer" })]);
+  await fast.sync("edits");
+  expect(named(fast, "Mill").notes).toBe("newer");
+  expect(Date.parse(named(fast, "Mill").addedAt)).toBeLessThan(Date.now());
+});
+
+test("a database that has stepped back unannounced gets its rows again", async () => {
+  const user = await world.signUp();
+  await addSets(user, { name: "In the snapshot" });
+  const [id] = await addSets(user, { name: "Lost" });
+  const shelf = await syncedDevice(user);
+  await world.sql("delete from owned_sets where id = $1", [id]);
+  await world.sql("update users set revision = 1 where id = $1", [user.user.id]);
+  await shelf.save([aSet({ name: "New" })]);
+  await shelf.sync("edits");
+  expect([(await onServer(user)).length, shelf.snapshot().owned.length]).toEqual([3, 3]);
+});
+
 test("the server holds the limit of 20,000 where two devices fill the last place", async () => {
   const user = await world.signUp();
   await addSets(user, {});
@@ -102,6 +155,7 @@ test("an alert read offline is read on the other device", async () => {
 test("a waiting photo goes up after its set, and a bad one is listed", async () => {
   const shelf = await openDevice(await world.signUp());
   await shelf.save([aSet({ name: "Good" }), aSet({ name: "Bad" })]);
+  await shelf.attachPhoto("avatar", "any", "no such file");
   await shelf.attachPhoto("set", named(shelf, "Bad").id, "data:,words");
   await shelf.attachPhoto(
     "set",
@@ -111,6 +165,7 @@ test("a waiting photo goes up after its set, and a bad one is listed", async () 
   await shelf.sync("edits");
   expect(named(shelf, "Good").photoPath).toMatch(/^\/media\//);
   expect(shelf.snapshot().photos).toMatchObject([
+    { refusal: expect.stringContaining("no longer") },
     { refusal: expect.stringContaining("not a photo") },
   ]);
 });

@@ -55,6 +55,7 @@ CREATE TABLE "users" (
 	"show_collection" boolean DEFAULT false NOT NULL,
 	"is_curator" boolean DEFAULT false NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
+	"generation" text DEFAULT left(gen_random_uuid()::text, 8) NOT NULL,
 	"day_offset" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
@@ -96,6 +97,7 @@ CREATE TABLE "catalog_sets" (
 	"words" "tsvector" NOT NULL,
 	"search_name" text COLLATE "C" NOT NULL,
 	"main_digits" text NOT NULL,
+	"prominence" real NOT NULL,
 	CONSTRAINT "catalog_sets_set_key_unique" UNIQUE("set_key")
 );
 --> statement-breakpoint
@@ -152,11 +154,6 @@ CREATE TABLE "early_deletions" (
 	"id" uuid NOT NULL,
 	"deleted_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "early_deletions_user_id_list_id_pk" PRIMARY KEY("user_id","list","id")
-);
---> statement-breakpoint
-CREATE TABLE "generation" (
-	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
-	"token" text DEFAULT left(gen_random_uuid()::text, 8) NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "owned_sets" (

@@ -24,7 +24,8 @@ import { submissionRoutes } from "./routes/submissions";
 
 function allHandlers(parts: Parts): Handlers {
   return {
-    health: () => parts.stores.lists.generation().then(() => DONE),
+    // Any read shows that the database answers.
+    health: () => parts.stores.sessions.find("").then(() => DONE),
     ...authRoutes(parts),
     ...providerRoutes(parts),
     ...accountRoutes(parts),

@@ -25,7 +25,11 @@ export function changedFacts(
   const names = CATALOG_FACT_NAMES.filter(
     (name) => offered[name] !== undefined && offered[name] !== (current[name] ?? null),
   ).flatMap((name) => LINKED_FACTS.find((linked) => linked.includes(name)) ?? name);
-  return pick({ ...current, ...pick(offered, CATALOG_FACT_NAMES) }, names);
+  // The old estimate's date says nothing of a new one.
+  const undated = offered.estValue !== undefined &&
+    offered.estValue !== current.estValue &&
+    current.valueDate && { valueDate: null };
+  return pick({ ...current, ...undated, ...pick(offered, CATALOG_FACT_NAMES) }, names);
 }
 
 /** Leaves out the blanks, which must erase nothing. */

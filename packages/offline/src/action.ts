@@ -1,8 +1,6 @@
 import {
   ACCOUNT_FULL,
   type BadgeAward,
-  BLANK_FIELDS,
-  type Change,
   changedFields,
   type Entry,
   enteredFields,
@@ -14,9 +12,11 @@ import {
   type Step,
   tallyOf,
 } from "@studshelf/core";
-import { adding, changing, type Edit, removing } from "./edits";
+import { readClock } from "./clock";
+import { contentOf } from "./content";
+import { changing, type Edit, removing } from "./edits";
 import { latestStamp, overlay, queueByRow } from "./overlay";
-import { type QueuedEdit, type Store, type StoreWrites, syncState } from "./records";
+import type { QueuedEdit, Store, StoreWrites } from "./records";
 import type { Snapshot } from "./snapshot";
 
 export interface Device {
@@ -31,39 +31,9 @@ export interface PlannedAction {
   reversal: Edit[];
 }
 
-type Content = Pick<Change, "fields" | "deleted"> & Pick<QueuedEdit, "catalog">;
-
-/** What an edit has to tell the server of a row that is `current` now, if anything. */
-function contentOf(
-  edit: Edit,
-  current: Entry | undefined,
-  isNew: boolean,
-  now: string,
-): Content | undefined {
-  const { list } = edit;
-  if (edit.kind === "remove") return current && { deleted: true };
-  if (edit.kind === "add") {
-    // A row that comes back names its blanks too, or its old values would return with it.
-    const assumed = isNew ? BLANK_FIELDS[list] : {};
-    const addedAt = edit.fields.addedAt ?? now;
-    return {
-      fields: changedFields(list, assumed, { ...edit.fields, addedAt }),
-      catalog: edit.catalog,
-    };
-  }
-  const fields = changedFields(list, edit.entry, edit.fields);
-  if (!Object.keys(fields).length) return undefined;
-  if (current) return { fields };
-  // It was deleted elsewhere while the user was editing it, and this newer edit brings it back.
-  return {
-    fields: { ...enteredFields(list, edit.entry), ...fields },
-    catalog: edit.entry.catalog ?? undefined,
-  };
-}
-
 function reverse(list: ListName, was: Entry | undefined, is: Entry | undefined): Edit[] {
   if (!was) return is ? [removing(list, is)] : [];
-  if (!is) return [adding(list, enteredFields(list, was), was)];
+  if (!is) return [changing(list, was, {})];
   return [
     changing(list, is, changedFields(list, enteredFields(list, is), enteredFields(list, was))),
   ];
@@ -84,27 +54,30 @@ export function planAction(
   device: Device,
   edits: readonly Edit[],
 ): PlannedAction {
-  const { clockOffset } = syncState(store);
-  const now = device.now() + clockOffset;
+  const { now, clockOffset } = readClock(store, device.now());
   const nowText = new Date(now).toISOString();
   const waiting = { owned: queueByRow(store, "owned"), wishlist: queueByRow(store, "wishlist") };
   const [queued, steps, reversal]: [QueuedEdit[], Step[], Edit[]] = [[], [], []];
+
+  const knows = (list: ListName, id: string): boolean =>
+    store.table(list).has(id) || waiting[list].has(id);
 
   for (const edit of edits) {
     const { list, needsSet } = edit;
     const id = edit.kind === "add" ? (edit.id ?? device.newId()) : edit.entry.id;
     const [base, earlier] = [store.table(list).get(id), waiting[list].get(id) ?? []];
     const was = overlay(list, id, base, earlier);
-    const content = contentOf(edit, was, !base && !earlier.length, nowText);
+    const row = { current: was, isKnown: knows(list, id), isFromWish: knows("wishlist", id) };
+    const content = contentOf(edit, row, nowText);
     if (!content) continue;
 
-    const { catalog, ...told } = content;
+    const { fields, deleted, ...shown } = content;
     const updatedAt = new Date(Math.max(now, latestStamp(base, earlier.at(-1)) + 1)).toISOString();
     const next = {
       list,
-      change: { id, updatedAt, ...told, continues: true },
+      change: { id, updatedAt, fields, deleted, continues: true },
       clockOffset,
-      catalog,
+      ...shown,
       needsSet,
     };
     waiting[list].set(id, [...earlier, next]);

@@ -51,7 +51,9 @@ export function overlay(
   let catalog = base?.row?.catalog ?? null;
   for (const edit of edits) {
     try {
-      const next = mergeChange(list, state, edit.change, DEFAULT_CURRENCY);
+      const { change, whole } = edit;
+      const fields = whole && !state.version ? { ...whole, ...change.fields } : change.fields;
+      const next = mergeChange(list, state, { ...change, fields }, DEFAULT_CURRENCY);
       catalog = edit.catalog ?? (keyOf(next) === keyOf(state) ? catalog : null);
       state = next;
     } catch (error) {

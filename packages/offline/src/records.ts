@@ -24,6 +24,8 @@ export interface QueuedEdit<L extends ListName = ListName> {
   clockOffset: number;
   /** Shown until a pull brings the server's own facts. */
   catalog?: CarriedFacts;
+  /** Shown where the change relies on fields that only the server has. */
+  whole?: Partial<FieldsOf[L]>;
   /** The owned set whose refusal calls this edit off. */
   needsSet?: string;
 }
@@ -46,6 +48,8 @@ export interface WaitingPhoto {
 
 export interface SyncState {
   clockOffset: number;
+  /** The server's time when the offset was last confirmed. */
+  heardAt?: number;
   generation?: string;
   cursors: Partial<Record<ListName, string>>;
   /** The server was restored from a backup, and has not had this device's copy yet. */

@@ -1,16 +1,10 @@
 import { type BadgeAward, LIMITS, type UploadKind } from "@studshelf/core";
 import { type Device, type PlannedAction, planAction } from "./action";
+import { readClock } from "./clock";
 import type { Edit } from "./edits";
 import { latestStamp, queueByRow } from "./overlay";
 import { replacePhoto } from "./photos";
-import {
-  photoKey,
-  type QueuedEdit,
-  type RefusedEdit,
-  rowKey,
-  syncState,
-  type Tables,
-} from "./records";
+import { photoKey, type QueuedEdit, type RefusedEdit, rowKey, type Tables } from "./records";
 import { createSignal } from "./signal";
 import { type Snapshot, takeSnapshot } from "./snapshot";
 import type { Link } from "./sync/link";
@@ -93,7 +87,7 @@ export async function openShelf({
         queueByRow(store, "owned").get(targetId)?.at(-1),
       );
       const chosenAt = new Date(
-        Math.max(device.now() + syncState(store).clockOffset, version + 1),
+        Math.max(readClock(store, device.now()).now, version + 1),
       ).toISOString();
       await replacePhoto(store, files, photoKey(kind, targetId), () => ({
         kind,

@@ -51,7 +51,7 @@ admin
   .command("backup-restored")
   .description("have every device send the edits that a restored backup lacks")
   .action(async () => {
-    await withDatabase(renewGeneration);
+    await withDatabase((db) => renewGeneration(db));
     console.log("Devices will send their copies at their next sync.");
   });
 

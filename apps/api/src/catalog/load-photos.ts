@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { availableParallelism } from "node:os";
 import { resolve, sep } from "node:path";
 import { Failure, setKey } from "@studshelf/core";
+import { sql } from "drizzle-orm";
 import pMap, { pMapSkip } from "p-map";
 import { sha256 } from "../auth/secrets";
 import { isAnyOf } from "../db/bulk";
@@ -12,6 +13,10 @@ import { changeCatalog } from "../stores/catalog-writes";
 import type { CatalogRow, RowError } from "./file";
 
 const CHUNK = 100;
+
+/** A curator withdrew the set, or approved the photo that it has. */
+const isSettled = sql<boolean>`${catalogSets.withdrawn}
+  or ${catalogSets.imagePath} is not null and 'imagePath' = any(${catalogSets.settledFacts})`;
 
 interface PhotoLoad {
   folder: string;
@@ -38,9 +43,8 @@ export async function loadPhotos(
     const chunk = rows
       .slice(start, start + CHUNK)
       .map((row) => ({ ...row, key: setKey(row.facts) }));
-    const { photoDigest, settledFacts } = catalogSets;
     const stored = await db
-      .select({ key: catalogSets.setKey, photoDigest, settledFacts })
+      .select({ key: catalogSets.setKey, photoDigest: catalogSets.photoDigest, isSettled })
       .from(catalogSets)
       .where(
         isAnyOf(
@@ -53,7 +57,7 @@ export async function loadPhotos(
       chunk,
       async ({ key, row, photo }) => {
         const current = stored.find((set) => set.key === key);
-        if (current?.settledFacts.includes("imagePath")) return pMapSkip;
+        if (current?.isSettled) return pMapSkip;
         try {
           const bytes = await readInside(folder, photo);
           if (sha256(bytes) === current?.photoDigest) return pMapSkip;

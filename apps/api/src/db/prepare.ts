@@ -3,7 +3,6 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { addStarterCatalog } from "../catalog/starter";
 import { type Connection, LOCKS } from "./connection";
-import { generation } from "./schema/lists";
 
 const migrationsFolder = fileURLToPath(new URL("../../migrations", import.meta.url));
 
@@ -25,7 +24,6 @@ export async function inTurn<T>(pool: Connection["pool"], work: () => Promise<T>
 export function prepareDatabase({ db, pool }: Connection): Promise<void> {
   return inTurn(pool, async () => {
     await migrate(drizzle(pool), { migrationsFolder });
-    await db.insert(generation).values({}).onConflictDoNothing();
     await addStarterCatalog(db);
   });
 }

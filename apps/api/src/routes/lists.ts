@@ -17,12 +17,10 @@ import type { ChangedRow, Position } from "../stores/lists";
 const START: Position = { revision: 0, id: "00000000-0000-0000-0000-000000000000" };
 const CURSOR = /^([\w-]+)\.(\d{1,15})\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 
-/** A cursor of another generation means nothing here, so its device starts over. */
-function positionOf(cursor: string | undefined, generation: string): Position {
-  if (!cursor) return START;
-  const [, named, revision, id] = CURSOR.exec(cursor) ?? [];
+function readCursor(cursor: string): Position & { generation: string | undefined } {
+  const [, generation, revision, id] = CURSOR.exec(cursor) ?? [];
   if (!id) throw new Failure("invalid", "since: Send a cursor that this API gave");
-  return named === generation ? { revision: Number(revision), id } : START;
+  return { generation, revision: Number(revision), id };
 }
 
 function asPulled<L extends ListName>(row: ChangedRow<L>): PulledRow<L> {
@@ -39,9 +37,24 @@ export function listRoutes({ stores: { lists }, brands }: Parts): Handlers<typeo
   async function push(list: ListName, user: User, changes: unknown[]): Promise<Reply<"pushOwned">> {
     const batch = receiveChanges(list, changes);
     const brandIds = await brands.ids(batch.flatMap(({ change }) => change?.fields?.brandId ?? []));
-    const generation = await lists.generation();
+    const { generation } = await lists.standing(user.id, list, START.id);
     const results = await lists.push({ user, list, batch, brandIds });
     return { results, generation, serverTime: new Date().toISOString() };
+  }
+
+  /** Where a pull goes on. A cursor of another generation means nothing here, so it starts over. */
+  async function resume(
+    list: ListName,
+    userId: string,
+    since?: string,
+  ): Promise<{ generation: string; after: Position }> {
+    const cursor = since ? readCursor(since) : undefined;
+    const { generation, rowRevision } = await lists.standing(userId, list, (cursor ?? START).id);
+    if (cursor?.generation !== generation) return { generation, after: START };
+    if (rowRevision >= cursor.revision) return { generation, after: cursor };
+    // Rows stay and revisions only rise, so the database has been restored without notice.
+    await lists.renewGeneration(userId);
+    return resume(list, userId);
   }
 
   async function pull<L extends ListName>(
@@ -49,8 +62,7 @@ export function listRoutes({ stores: { lists }, brands }: Parts): Handlers<typeo
     user: User,
     since?: string,
   ): Promise<PulledPage<L>> {
-    const generation = await lists.generation();
-    const after = positionOf(since, generation);
+    const { generation, after } = await resume(list, user.id, since);
     const changed = await lists.changedAfter(user.id, list, after);
     const page = changed.slice(0, LIMITS.rowsPerPull);
     const gone = page.filter((row) => !row.live);

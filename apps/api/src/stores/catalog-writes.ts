@@ -5,7 +5,7 @@ import { type Db, hold } from "../db/connection";
 import { users } from "../db/schema/accounts";
 import { brands, catalogSets, wordBeginnings } from "../db/schema/catalog";
 import { ownedSets, wishes } from "../db/schema/lists";
-import { searchColumns } from "./catalog-search";
+import { searchColumns } from "./catalog-ranking";
 
 export interface CatalogPhoto {
   imagePath: string;

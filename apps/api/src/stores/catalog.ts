@@ -62,8 +62,7 @@ export function catalogStore(db: Db): CatalogStore {
 
     withdraw: (set, what) =>
       changeCatalog(db, async (writer) => {
-        const noPhoto = { imagePath: null, photoDigest: null, photoFeatures: null };
-        await writer.patch(setKey(set), noPhoto, ["imagePath"]);
+        await writer.patch(setKey(set), { imagePath: null, photoFeatures: null });
         if (what === "set") await writer.withdraw(setKey(set));
       }),
   };

@@ -12,7 +12,7 @@ import type { Db } from "../db/connection";
 import { catalogSets } from "../db/schema/catalog";
 import { badgeAwards } from "../db/schema/lists";
 import { carriedColumns, listedAs } from "./catalog-columns";
-import { generationReader } from "./generation";
+import { renewGeneration, type Standing, standingReader } from "./generation";
 import { type Push, pushBatch } from "./list-push";
 import { FIELD_COLUMNS, LIST_TABLES, loadTally } from "./list-rows";
 
@@ -29,7 +29,8 @@ export interface ChangedRow<L extends ListName = ListName> extends Position, Ver
 }
 
 export interface ListStore {
-  generation(): Promise<string>;
+  standing(userId: string, list: ListName, rowId: string): Promise<Standing>;
+  renewGeneration(userId: string): Promise<void>;
   /** Merges a batch in one transaction. */
   push<L extends ListName>(push: Push<L>): Promise<ChangeResult[]>;
   /** A page of rows and, if there is one, the first row of the next. */
@@ -68,6 +69,10 @@ function pageReader(
 
 export function listStore(db: Db): ListStore {
   const pages = { owned: pageReader(db, "owned"), wishlist: pageReader(db, "wishlist") };
+  const standings = {
+    owned: standingReader(db, "owned"),
+    wishlist: standingReader(db, "wishlist"),
+  };
   const awards = db
     .select({ badgeCode: badgeAwards.badgeCode, earnedAt: badgeAwards.earnedAt })
     .from(badgeAwards)
@@ -76,7 +81,8 @@ export function listStore(db: Db): ListStore {
     .prepare("badges");
 
   return {
-    generation: generationReader(db),
+    standing: (userId, list, rowId) => standings[list](userId, rowId),
+    renewGeneration: (userId) => renewGeneration(db, userId),
     push: (push) => pushBatch(db, push),
     changedAfter: <L extends ListName>(userId: string, list: L, after: Position) =>
       pages[list](userId, after) as Promise<ChangedRow<L>[]>,

@@ -3,7 +3,6 @@ import {
   Failure,
   factsAfter,
   LIMITS,
-  NUMBER_TAKEN,
   PENDING_CAP_REACHED,
   pick,
   proposedFacts,
@@ -16,6 +15,7 @@ import { users } from "../db/schema/accounts";
 import { catalogSets } from "../db/schema/catalog";
 import { submissions } from "../db/schema/community";
 import { catalogSetColumns, isListed } from "./catalog-columns";
+import { renumber } from "./catalog-renumber";
 import { type CatalogPhoto, changeCatalog } from "./catalog-writes";
 
 const LONGEST_LIST = 500;
@@ -79,7 +79,8 @@ async function updatePending(
 }
 
 function approve(db: Db, { id, curatorId, payload, photo }: Approval): Promise<void> {
-  return changeCatalog(db, async ({ tx, put, patch, withdraw }) => {
+  return changeCatalog(db, async (writer) => {
+    const { tx, put, patch } = writer;
     await updatePending(tx, id, { status: "approved", reviewedBy: curatorId, payload });
     const isThis = eq(submissions.id, id);
     const { brandId, setNumber } = payload;
@@ -97,15 +98,7 @@ function approve(db: Db, { id, curatorId, payload, photo }: Approval): Promise<v
     const facts = factsAfter(current, proposed);
     const key = setKey(facts);
 
-    if (current && setKey(current) !== key) {
-      if (await tx.$count(catalogSets, eq(catalogSets.setKey, key))) {
-        throw new Failure("conflict", NUMBER_TAKEN);
-      }
-      // The old number stays behind as withdrawn, so that no import adds the mistake again.
-      await patch(setKey(current), { setKey: key });
-      await put([{ ...factsAfter(current, {}), source: current.source }]);
-      await withdraw(setKey(current));
-    }
+    if (current && setKey(current) !== key) await renumber(writer, current, facts);
     await put([{ ...facts, source: "community" }]);
     const settled = Object.keys({ ...proposed, ...(photo && pick(photo, ["imagePath"])) });
     await patch(key, { ...photo, withdrawn: false }, settled);

@@ -20,7 +20,19 @@ describeContract("The catalog", (world) => {
       name: "Observatory Dome with Q-Wing 99042",
     });
     await world.addCatalogSet({ brandId: "cobi", setNumber: "99042", name: "Coastal Observatory" });
-    await world.addCatalogSet({ brandId: "cobi", setNumber: "990421", name: "Observatory" });
+    await world.addCatalogSet({
+      brandId: "cobi",
+      setNumber: "990421",
+      name: "Observatory",
+      pieces: 9000,
+    });
+    await world.addCatalogSet({ brandId: "cobi", setNumber: "T-3", name: "Quarry Set", pieces: 9 });
+    await world.addCatalogSet({
+      brandId: "cobi",
+      setNumber: "T-4",
+      name: "Great Stone Quarry",
+      pieces: 4000,
+    });
   });
 
   test.each(["mould-king", "Funwhole"])("%s has its castles", async (brand) => {
@@ -42,6 +54,11 @@ describeContract("The catalog", (world) => {
     ["observatory", "990421"],
     ["observatry", "990421"],
     ["qwing", "T-2"],
+    ["quarry", "T-4"],
+    ["greatstone", "T-4"],
+    ["the great stones", "T-4"],
+    ["set 990421", "990421"],
+    ["cb990421", "990421"],
     ["cada dome", "T-2"],
     ["lego 10305-1", "10305"],
   ])("%j finds %s first", async (q, setNumber) => {
@@ -54,6 +71,15 @@ describeContract("The catalog", (world) => {
       expect(await search(q, "other")).toEqual([]);
     },
   );
+
+  test("a name that unfolds to a very long word can be stored and found", async () => {
+    const { id } = await world.addCatalogSet({
+      brandId: "cada",
+      setNumber: "T-5",
+      name: "ﷺ".repeat(200),
+    });
+    expect(await search("ﷺ".repeat(100))).toMatchObject([{ id }]);
+  });
 
   test("a search needs two characters", () => failsWith(search(" a "), "invalid"));
 

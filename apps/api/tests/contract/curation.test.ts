@@ -73,15 +73,36 @@ describeContract("Submissions", (world) => {
     await failsWith(correct(user, set, { estValue: "10" }), "invalid");
   });
 
-  test("a corrected number moves the set, unless another has it", async () => {
+  test("a corrected number moves the set and its owners' entries, unless another has it", async () => {
     const user = await world.signUp();
     const set = await world.addCatalogSet(facts("S4"));
     await world.addCatalogSet(facts("S5"));
+    await addSets(user, facts("S4", { name: "" }), facts("S4", { name: "Really S4" }));
     const correction = await correct(user, set, { setNumber: "S5" });
     await failsWith(approve(correction), "conflict");
     await approve(correction, { payload: { setNumber: "S6" } });
     expect((await lookUp("S6")).id).toBe(set.id);
     await failsWith(lookUp("S4"), "not_found");
+    const { items } = await user.api.pullOwned({ query: {} });
+    expect(items.map((entry) => [entry.setNumber, entry.catalogSetId]).sort()).toEqual([
+      ["S4", null],
+      ["S6", set.id],
+    ]);
+
+    await approve(await correct(user, set, { setNumber: "S4" }));
+    expect((await lookUp("S4")).id).toBe(set.id);
+  });
+
+  test("a new estimate does not keep the old one's date", async () => {
+    const set = await world.addCatalogSet(
+      facts("S9", { estValue: "1.00", valueCurrency: "EUR", valueDate: "2020-01-01" }),
+    );
+    await approve(await correct(curator, set, { estValue: "2" }));
+    expect(await lookUp("S9")).toMatchObject({
+      estValue: "2.00",
+      valueCurrency: "EUR",
+      valueDate: null,
+    });
   });
 
   test("withdrawing a set harms no collection", async () => {

@@ -59,7 +59,8 @@ export function mergeBatch<L extends ListName>(
   let { entryCount } = context;
   let lastStamp = new Date(context.now).toISOString();
 
-  function merge(change: Change<L>): void {
+  /** False for a replay, which changes nothing. */
+  function merge(change: Change<L>): boolean {
     if (Date.parse(change.updatedAt) > context.now + CLOCK_TOLERANCE_MS) {
       throw new Failure("clock_ahead", "updatedAt is more than a minute ahead of the server");
     }
@@ -70,6 +71,7 @@ export function mergeBatch<L extends ListName>(
     const was = liveFields(before);
     if (context.liveOnly && !was) throw new Failure("not_found", "That set has been deleted.");
     const after = mergeChange(context.list, before, change, context.currency);
+    if (after === before) return false;
     const is = liveFields(after);
     if (is && !was && entryCount >= LIMITS.entriesPerAccount) {
       throw new Failure("limit_reached", ACCOUNT_FULL);
@@ -78,21 +80,28 @@ export function mergeBatch<L extends ListName>(
     lastStamp = change.updatedAt;
     outcome.changed.set(change.id, after);
     outcome.steps.push({ was, is });
+    return true;
   }
+
+  // A replayed action was judged the first time. By now, a later one may be half stored.
+  let isReplay = true;
 
   for (const received of batch) {
     const { id } = received;
     try {
       if (!received.change) throw new Failure("invalid", received.fault);
-      merge(received.change);
+      if (merge(received.change)) isReplay = false;
       outcome.results.push({ id, ok: true });
     } catch (error) {
       if (!(error instanceof Failure)) throw error;
       outcome.results.push({ id, ok: false, error: { code: error.code, message: error.message } });
       // A change that is turned back for its stamp comes again, so its action has not ended.
       if (error.code === "clock_ahead") continue;
+      isReplay = false;
     }
-    if (!received.continues) outcome.steps.push({ endsActionAt: lastStamp });
+    if (received.continues) continue;
+    if (!isReplay) outcome.steps.push({ endsActionAt: lastStamp });
+    isReplay = true;
   }
   return outcome;
 }

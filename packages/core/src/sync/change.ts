@@ -17,6 +17,14 @@ export interface Change<L extends ListName = ListName> {
   continues?: boolean;
 }
 
+/** A row that is sent back as it was pulled has these too. Any other name is a mistake. */
+const READ_ONLY = ["id", "userId", "updatedAt", "stamps", "catalogSetId", "catalog", "inherited"];
+
+function withoutReadOnly(fields: unknown): unknown {
+  if (!(fields instanceof Object) || !READ_ONLY.some((name) => name in fields)) return fields;
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => !READ_ONLY.includes(name)));
+}
+
 function changeSchema<L extends ListName>(
   fields: z.ZodType<Partial<FieldsOf[L]>>,
 ): z.ZodType<Change<L>> {
@@ -24,7 +32,7 @@ function changeSchema<L extends ListName>(
     .object({
       id: entryIdSchema,
       updatedAt: instantSchema,
-      fields: fields.optional(),
+      fields: z.preprocess(withoutReadOnly, fields).optional(),
       deleted: z.boolean().optional(),
       continues: z.boolean().optional(),
     })
@@ -32,6 +40,8 @@ function changeSchema<L extends ListName>(
 }
 
 export const changeSchemas: { [L in ListName]: z.ZodType<Change<L>> } = {
-  owned: changeSchema<"owned">(ownedFieldsSchema.partial()).meta({ id: "OwnedSetChange" }),
-  wishlist: changeSchema<"wishlist">(wishFieldsSchema.partial()).meta({ id: "WishChange" }),
+  owned: changeSchema<"owned">(ownedFieldsSchema.partial().strict()).meta({ id: "OwnedSetChange" }),
+  wishlist: changeSchema<"wishlist">(wishFieldsSchema.partial().strict()).meta({
+    id: "WishChange",
+  }),
 };

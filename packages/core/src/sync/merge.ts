@@ -41,7 +41,7 @@ function firstVersion<L extends ListName>(
 /**
  * The merge rule. For each group of fields the latest stamp wins, and on a tie the greater value,
  * so the outcome depends on neither the order nor the repetition of changes.
- * `currency` is the user's, for a new row that names none.
+ * A change that alters nothing gives `state` itself. `currency` is for a new row that names none.
  */
 export function mergeChange<L extends ListName>(
   list: L,
@@ -51,12 +51,16 @@ export function mergeChange<L extends ListName>(
 ): RowState<L> {
   const later = (stamp = ""): string => (stamp > change.updatedAt ? stamp : change.updatedAt);
   const edited = change.fields;
-  if (!edited) return { ...state, deletedAt: later(state.deletedAt) };
+  if (!edited) {
+    const deletedAt = later(state.deletedAt);
+    return deletedAt === state.deletedAt ? state : { ...state, deletedAt };
+  }
 
   const before = state.version ?? firstVersion(list, change, currency);
   const stamp = Date.parse(change.updatedAt);
   const stamps = unpackStamps(list, before.stamps, Date.parse(before.updatedAt));
   const fields = { ...before.fields };
+  let isNews = change.updatedAt > before.updatedAt;
   FIELD_GROUPS[list].forEach((names, group) => {
     const held = stamps[group] ?? 0;
     if (stamp < held || names.every((name) => edited[name] === undefined)) return;
@@ -65,7 +69,9 @@ export function mergeChange<L extends ListName>(
     if (stamp === held && JSON.stringify(offered) <= JSON.stringify(current)) return;
     Object.assign(fields, offered);
     stamps[group] = stamp;
+    isNews = true;
   });
+  if (!isNews) return state;
   fields.setNumber = boxNumber(fields.brandId, fields.setNumber);
 
   const updatedAt = later(before.updatedAt);

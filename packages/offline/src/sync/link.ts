@@ -1,4 +1,11 @@
-import type { Api, Change, ChangeResult, ListName, User } from "@studshelf/core";
+import {
+  type Api,
+  type Change,
+  type ChangeResult,
+  CLOCK_TOLERANCE_MS,
+  type ListName,
+  type User,
+} from "@studshelf/core";
 import type { PhotoFiles } from "../photos";
 import { type QueuedEdit, type Store, syncState, withSyncState } from "../records";
 
@@ -28,18 +35,22 @@ export async function heed(
   const { store } = link;
   const { generation } = reply;
   const known = syncState(store);
-  const clockOffset = Date.parse(reply.serverTime) - link.now();
+  const heardAt = Date.parse(reply.serverTime);
+  const clockOffset = heardAt - link.now();
+  const heard = { generation, clockOffset, heardAt };
 
   if (known.generation && known.generation !== generation) {
     link.accepted.clear();
     await store.write(() => ({
-      ...withSyncState(store, { generation, clockOffset, cursors: {}, owesCopy: true }),
+      ...withSyncState(store, { ...heard, cursors: {}, owesCopy: true }),
       readAlerts: [...store.table("readAlerts").keys()].map((id) => [id, { sent: false }]),
     }));
     throw new Restored();
   }
-  if (!known.generation || Math.abs(clockOffset - known.clockOffset) > CLOCK_NOISE_MS) {
-    await store.write(() => withSyncState(store, { generation, clockOffset }));
+  const hasMoved = Math.abs(clockOffset - known.clockOffset) > CLOCK_NOISE_MS;
+  const isFast = -clockOffset > CLOCK_TOLERANCE_MS;
+  if (!known.generation || hasMoved || isFast) {
+    await store.write(() => withSyncState(store, heard));
   }
 }
 

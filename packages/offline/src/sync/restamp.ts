@@ -22,7 +22,9 @@ export function restampQueue(store: Store, serverNow: number): StoreWrites {
         lastOfRow.get(rowKey(list, change.id)),
       );
       const updatedAt = new Date(Math.max(madeAt, edited + 1)).toISOString();
-      edit = { ...queued, clockOffset, change: { ...change, updatedAt } };
+      const wasAddedThen = (change.fields?.addedAt ?? "") > updatedAt;
+      const fields = wasAddedThen ? { ...change.fields, addedAt: updatedAt } : change.fields;
+      edit = { ...queued, clockOffset, change: { ...change, fields, updatedAt } };
       queue.push([key, edit]);
     }
     lastOfRow.set(rowKey(list, change.id), edit);

@@ -1,6 +1,7 @@
 import { Failure, type FailureCode } from "@studshelf/core";
+import { readClock } from "../clock";
 import { replacePhoto } from "../photos";
-import { rowKey, syncState, type WaitingPhoto } from "../records";
+import { rowKey, type WaitingPhoto } from "../records";
 import type { Link } from "./link";
 import { pullList } from "./pull";
 
@@ -19,11 +20,13 @@ async function upload(
   link: Link,
   { kind, targetId, file, chosenAt }: WaitingPhoto,
 ): Promise<string | undefined> {
-  const serverNow = link.now() + syncState(link.store).clockOffset;
+  const content = await link.files.asUpload(link.files.uriOf(file)).catch(() => undefined);
+  if (!content) return "The photo is no longer on this phone.";
+  const serverNow = readClock(link.store, link.now()).now;
   const updatedAt = new Date(Math.min(Date.parse(chosenAt), serverNow)).toISOString();
   try {
     await link.api.uploadPhoto({
-      form: { kind, targetId, updatedAt, file: await link.files.asUpload(link.files.uriOf(file)) },
+      form: { kind, targetId, updatedAt, file: content },
     });
   } catch (error) {
     if (!(error instanceof Failure)) throw error;

@@ -28,6 +28,8 @@ export const users = pgTable(
     isCurator: boolean("is_curator").notNull().default(false),
     /** Raised first by each transaction that writes the user's lists, which orders them. */
     revision: bigint("revision", { mode: "number" }).notNull().default(0),
+    /** Changes when the user's rows may have stepped back in time. */
+    generation: text("generation").notNull().default(sql`left(gen_random_uuid()::text, 8)`),
     /** How many days the device's date was ahead of the server's at its last alert check. */
     dayOffset: integer("day_offset").notNull().default(0),
     createdAt: instant("created_at").notNull().default(sql`now()`),

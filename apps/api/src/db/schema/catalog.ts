@@ -9,6 +9,7 @@ import {
   numeric,
   pgSequence,
   pgTable,
+  real,
   text,
 } from "drizzle-orm/pg-core";
 import { bytes, searchText, tsvector } from "../columns";
@@ -46,7 +47,7 @@ export const catalogSets = pgTable(
     ean: text("ean"),
     source: text("source").$type<CatalogSet["source"]>().notNull(),
     imagePath: text("image_path"),
-    /** Of the imported file, so that importing it again costs nothing. */
+    /** Of the imported file, so that importing it again neither costs time nor undoes a withdrawal. */
     photoDigest: text("photo_digest"),
     photoFeatures: bytes("photo_features"),
     /** What a curator settled, and a catalog import leaves alone. */
@@ -58,6 +59,7 @@ export const catalogSets = pgTable(
     words: tsvector("words").notNull(),
     searchName: searchText("search_name").notNull(),
     mainDigits: text("main_digits").notNull(),
+    prominence: real("prominence").notNull(),
   },
   (table) => [
     index("catalog_sets_words").using("gin", table.words),

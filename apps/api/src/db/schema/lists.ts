@@ -105,9 +105,3 @@ export const badgeAwards = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.badgeCode] })],
 );
-
-/** One row. */
-export const generation = pgTable("generation", {
-  only: boolean("only_row").primaryKey().default(true),
-  token: text("token").notNull().default(sql`left(gen_random_uuid()::text, 8)`),
-});
