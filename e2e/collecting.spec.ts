@@ -38,8 +38,8 @@ test("at home: one copy is built while the other stays sealed, with its own phot
   await phone.toggleConnection();
   await phone.tap(/^Mill/);
   await phone.choose("In progress");
-  await phone.tap("Start one copy", "1 more copy In progress");
-  await phone.sees("Started");
+  await phone.tap("Start one copy");
+  await phone.sees("Started", "1 more copy");
   await phone.choose("Built");
   await phone.sees("Finished");
   await phone.tap("Edit", /^More details/, /^Add a photo/);
@@ -57,7 +57,9 @@ test("at home: one copy is built while the other stays sealed, with its own phot
     .poll(async () => (await user.api.submissions()).items)
     .toMatchObject([{ photoPath: expect.any(String) }]);
 
-  await phone.open("/stats");
+  await phone.sees("Finished");
+  await phone.tap("Back");
+  await phone.tab("Stats");
   await phone.shows({ Sets: "2", Pieces: "200", Spending: "€60.00" });
   await phone.sees("€60.00 spent · 1 set built", "€0.300 a piece");
 });

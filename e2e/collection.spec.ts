@@ -49,8 +49,11 @@ test("Acceptance check 3: Unknown set number", async ({ phone, user }) => {
   await phone.lookUp("Sluban", "ZZ999");
   await phone.sees("Not in the catalog yet");
   await expect(phone.field("Set number")).toHaveValue("ZZ999");
+  await phone.tap("Submit to catalog");
   await phone.fill({ Name: "Mystery Machine" });
-  await phone.tap("Submit to catalog", "Send for review", "Save");
+  await phone.tap("Send for review");
+  await phone.sees("Sent for review");
+  await phone.tap("Save");
 
   await expect(phone.row("Mystery Machine")).toBeVisible();
   expect((await user.api.submissions()).items).toMatchObject([
@@ -123,6 +126,27 @@ test("a set is edited, and deleted only after a confirmation, with Undo", async 
   await phone.sees("No sets yet");
   await phone.tap("Undo", /^Mill/);
   await phone.sees("<b>Bag 9</b>");
+});
+
+test("a double tap does not answer the confirmation that it opens", async ({ newPhone, user }) => {
+  await addSets(user, { name: "Mill" });
+  const phone = await newPhone(user, { reducedMotion: "reduce" });
+  await phone.tap("Select", "Select all");
+  await phone.button("Delete").dblclick();
+  await phone.tap("Cancel", "Done");
+  await expect(phone.row("Mill")).toBeVisible();
+});
+
+test("correcting a catalog set's number takes the other set's facts", async ({
+  newPhone,
+  user,
+}) => {
+  await addSets(user, { brandId: "lego", setNumber: "21060", name: "", pieces: 0 });
+  const phone = await newPhone(user);
+  await phone.tap(/^Himeji Castle/, "Edit");
+  await phone.fill({ "Set number": "10305" });
+  await phone.tap("Save", "Back");
+  await expect(phone.row("Lion Knights' Castle")).toContainText("4,515");
 });
 
 test("a purchase date is the same day in Los Angeles and in Berlin", async ({ newPhone, user }) => {

@@ -36,16 +36,16 @@ async function stock(user) {
 test("Acceptance check 8: CSV import", async ({ phone }) => {
   await phone.tap("Import");
   await phone.sees("Bring your list as it is");
-  await phone.passesAxe();
+  await phone.inspect("import-source");
   await phone.upload("Choose a file", "four-sets.csv", sample("four-sets.csv"));
   await phone.sees("Columns");
-  await phone.passesAxe();
+  await phone.inspect("import-columns");
   await phone.tap("Preview");
   await phone.sees("Corner Bookshop", "Row 4: Unknown brand “Acme Blox”");
-  await phone.passesAxe();
+  await phone.inspect("import-preview");
   await phone.tap("Import 3 rows");
   await phone.sees("3 added, 1 skipped", "Row 4: Unknown brand “Acme Blox”");
-  await phone.passesAxe();
+  await phone.inspect("import-result");
   await phone.tap("View collection");
   await expect(phone.row("Steam Locomotive")).toContainText("Backlog");
 });

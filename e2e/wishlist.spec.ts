@@ -84,4 +84,17 @@ test("a wish is entered by hand offline, and shared without its price", async ({
   await phone.tap("Add wish");
   await phone.enterByHand("CaDA", { "Set number": "t1" });
   await phone.sees("Tractor is already on your wishlist.");
+  await phone.tap("Save", "Open that wish", "Got it", "Save", "Back");
+  await phone.sees("No wishes yet");
+});
+
+test("adding a wanted set fulfils its wish", async ({ newPhone, user }) => {
+  await addWishes(user, { setNumber: "T5" });
+  const phone = await newPhone(user);
+  await phone.tap("Add");
+  await phone.enterByHand("COBI", { "Set number": "T5" });
+  await phone.tap("Save");
+  await phone.sees("Set T5 moved from your wishlist", "Undo");
+  await phone.tab("Wishlist");
+  await phone.sees("No wishes yet");
 });

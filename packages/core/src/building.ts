@@ -3,15 +3,21 @@ import type { OwnedFields, Status } from "./entries";
 
 type BuildFields = Pick<OwnedFields, "status" | "startedOn" | "builtOn">;
 
-/** What a status button sets. Taking a built set apart keeps the record of that build. */
-export function withStatus(set: BuildFields, status: Status, today: string): BuildFields {
+/** What a status button sets. It fills a missing date and takes back today's, and keeps older ones. */
+export function withStatus(
+  set: Omit<BuildFields, "status">,
+  status: Status,
+  today: string,
+): BuildFields {
   const { startedOn, builtOn } = set;
-  const underWay = set.status === "in_progress";
-  if (status === set.status) return { status, startedOn, builtOn };
-  if (status === "backlog") return { status, startedOn: underWay ? null : startedOn, builtOn };
-  if (status === "built") return { status, startedOn: underWay ? startedOn : null, builtOn: today };
-  const resumed = set.status === "built" && builtOn === today;
-  return { status, startedOn: (resumed && startedOn) || today, builtOn: null };
+  const older = (day: string | null): string | null => (day === today ? null : day);
+  if (status === "built") return { status, startedOn, builtOn: builtOn ?? today };
+  if (status === "backlog") return { status, startedOn: older(startedOn), builtOn: older(builtOn) };
+  return {
+    status,
+    startedOn: startedOn ?? (older(builtOn) ? null : today),
+    builtOn: older(builtOn),
+  };
 }
 
 /** The days that a finished build took, counting both ends. */

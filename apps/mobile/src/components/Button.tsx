@@ -7,6 +7,7 @@ import { AccentFill } from "./AccentFill";
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Springy } from "./Springy";
+import { useTapGuard } from "./TapGuard";
 import { Txt } from "./Txt";
 import { useAction } from "./use-action";
 
@@ -42,6 +43,7 @@ export function Button({
   busy: busyElsewhere,
   style,
 }: ButtonProps): ReactElement {
+  const guard = useTapGuard();
   const [run, running] = useAction(onPress);
   // A save on the device is over before a spinner would mean anything.
   const busy = useSettled(running || busyElsewhere);
@@ -54,6 +56,7 @@ export function Button({
       disabled={disabled}
       onPress={() => {
         feelTick();
+        guard();
         run();
       }}
       style={[styles.button, styles[look], style]}

@@ -3,13 +3,24 @@ import { Blank } from "./Blank";
 import { Button } from "./Button";
 import { goBack, Screen } from "./Screen";
 
+interface Props {
+  title: string;
+  text: string;
+}
+
+export function Missing(props: Props): ReactElement {
+  return (
+    <Blank art="help-outline" {...props}>
+      <Button label="Go back" onPress={goBack} />
+    </Blank>
+  );
+}
+
 /** A whole screen, for something that is not there. */
-export function Gone({ title, text }: { title: string; text: string }): ReactElement {
+export function Gone(props: Props): ReactElement {
   return (
     <Screen title="Studshelf">
-      <Blank art="help-outline" title={title} text={text}>
-        <Button label="Go back" onPress={goBack} />
-      </Blank>
+      <Missing {...props} />
     </Screen>
   );
 }

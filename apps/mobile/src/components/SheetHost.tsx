@@ -9,7 +9,9 @@ import { layout } from "./layout";
 import { Rising } from "./Rising";
 import { RoundButton } from "./RoundButton";
 import { Column } from "./Screen";
+import { useTapGuard } from "./TapGuard";
 import { Txt } from "./Txt";
+import { useToast } from "./toast-context";
 
 /** Resolves with what the content answers, or with nothing when the sheet is dismissed. */
 type OpenSheet = <Answer>(
@@ -37,6 +39,12 @@ function Sheet({ title, content, dismiss }: SheetProps): ReactElement {
   }, [path, dismiss]);
 
   useBackButton(dismiss);
+
+  const [guard, toast] = [useTapGuard(), useToast()];
+  useEffect(() => {
+    guard();
+    toast(undefined);
+  }, [guard, toast]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + gap.xxl }]}>

@@ -1,4 +1,5 @@
 import { corner, gap, palette } from "@studshelf/design";
+import { usePathname } from "expo-router";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,12 +12,13 @@ import { type Toast, ToastContext } from "./toast-context";
 
 const [BRIEF_MS, LONG_MS] = [2500, 7000];
 
-/** Clears the tab bar and the floating button. */
-const LIFT = 148;
+const [ABOVE_BAR, ABOVE_ADD_BUTTON] = [82, 144];
+const WITH_ADD_BUTTON = ["/", "/wishlist"];
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast>();
   const { bottom } = useSafeAreaInsets();
+  const lift = WITH_ADD_BUTTON.includes(usePathname()) ? ABOVE_ADD_BUTTON : ABOVE_BAR;
 
   useEffect(() => {
     if (!toast) return;
@@ -41,7 +43,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
           <Rising
             key={toast.text}
             role="status"
-            style={[styles.toast, { marginBottom: bottom + LIFT }]}
+            style={[styles.toast, { marginBottom: bottom + lift }]}
           >
             <View style={styles.words}>
               <Icon

@@ -6,8 +6,11 @@ export interface Toast {
   undo?(): Promise<unknown>;
 }
 
-export const ToastContext = createContext<(toast: Toast) => void>(() => {});
+/** With nothing, it clears the toast. */
+type ShowToast = (toast: Toast | undefined) => void;
 
-export function useToast(): (toast: Toast) => void {
+export const ToastContext = createContext<ShowToast>(() => {});
+
+export function useToast(): ShowToast {
   return useContext(ToastContext);
 }

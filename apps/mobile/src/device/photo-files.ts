@@ -14,8 +14,12 @@ export const photoFiles: PhotoFiles = {
 
   uriOf: (name) => fileNamed(name).uri,
 
-  // React Native's FormData takes a file in this form, where a browser's takes a Blob.
-  asUpload: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }) as unknown as Blob,
+  async asUpload(uri) {
+    // The upload itself would report a missing file as a network error, and be retried for ever.
+    if (!new File(uri).exists) throw new Error("The photo's file is gone");
+    // React Native's FormData takes a file in this form, where a browser's takes a Blob.
+    return { uri, name: "photo.jpg", type: "image/jpeg" } as unknown as Blob;
+  },
 
   async remove(name) {
     if (fileNamed(name).exists) fileNamed(name).delete();

@@ -1,7 +1,7 @@
-import { searchWords } from "@studshelf/core";
+import { joinedWords } from "@studshelf/core";
 import { corner, gap, palette } from "@studshelf/design";
 import { type ReactElement, useMemo, useRef, useState } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../Icon";
@@ -33,10 +33,8 @@ export interface PickerFieldProps extends FieldProps {
   trigger?(chosen: string, open: () => void): ReactElement;
 }
 
-const squeezed = (text: string): string => searchWords(text).join("");
-
 function matching(options: readonly PickerOption[], typed: string): PickerOption[] {
-  const fits = (text: string): boolean => squeezed(text).includes(squeezed(typed));
+  const fits = (text: string): boolean => joinedWords(text).includes(joinedWords(typed));
   return options.flatMap((option) => {
     if (!typed || fits(option.label + (option.note ?? ""))) return option;
     const note = option.aliases?.find(fits);
@@ -57,6 +55,7 @@ export function PickerField({
   const dropdown = useRef<IDropdownRef>(null);
   const [typed, setTyped] = useState("");
   const { top } = useSafeAreaInsets();
+  const width = Math.min(useWindowDimensions().width - 2 * gap.lg, 400);
   const { choose } = useSheets();
   const fitting = useMemo(() => matching(options, typed), [options, typed]);
   const close = (): void => dropdown.current?.close();
@@ -83,7 +82,7 @@ export function PickerField({
       onChange={(option) => onChange(option.value)}
       onBlur={() => setTyped("")}
       backgroundColor={palette.scrim}
-      containerStyle={[styles.list, { marginTop: top }]}
+      containerStyle={[styles.list, { marginTop: top, width }]}
       placeholderStyle={styles.unused}
       flatListProps={{
         accessibilityLabel: undefined,
@@ -140,12 +139,9 @@ const styles = StyleSheet.create({
   list: {
     position: "absolute",
     top: gap.lg,
-    left: gap.lg,
-    right: gap.lg,
-    width: "auto",
-    maxWidth: 400,
+    left: "auto",
+    alignSelf: "center",
     height: 380,
-    marginHorizontal: "auto",
     padding: gap.md,
     borderRadius: corner.large,
     borderColor: palette.outline,

@@ -17,11 +17,11 @@ export function Submit({ form, other, ...main }: Props): ReactElement {
     <>
       {form.failure && <Notice tone="danger" text={form.failure} />}
       <View style={layout.row}>
-        {other && <Button {...other} style={styles.wide} />}
-        <Button look="main" busy={form.isSubmitting} {...main} style={layout.fill} />
+        {other && <Button {...other} style={styles.button} />}
+        <Button look="main" busy={form.isSubmitting} {...main} style={styles.button} />
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ wide: { flex: 1.8 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, minWidth: 96 } });

@@ -26,13 +26,13 @@ export function ProfileSettings(): ReactElement {
   const [changeCurrency] = useAction((currency: string) => change({ currency }));
 
   async function rename(): Promise<void> {
-    const displayName = await prompt("Your name", {
+    await prompt("Your name", {
       label: "Display name",
       action: "Save",
       schema: displayNameSchema,
       initial: user.displayName,
+      commit: (displayName) => change({ displayName }),
     });
-    if (displayName) await change({ displayName });
   }
 
   async function changeAvatar(): Promise<void> {

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { useToast } from "@/components/toast-context";
 import { useSession } from "../session/session-context";
 import { useShelf } from "../shelf/shelf-context";
 
@@ -6,7 +7,9 @@ import { useShelf } from "../shelf/shelf-context";
 export function useLeaveDevice(): () => Promise<void> {
   const { end } = useSession();
   const shelf = useShelf();
+  const toast = useToast();
   return async () => {
+    toast(undefined);
     await shelf.erase();
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache(), end()]);
   };

@@ -29,7 +29,10 @@ export function AddSetScreen(): ReactElement {
     mode: params.mode ?? "search",
   });
   const [brandId, setBrandId] = useState("");
-  useArrival(() => setBrandId(params.brandId ?? ""));
+  useArrival(() => {
+    setBrandId(params.brandId ?? "");
+    setMode({ mode });
+  });
   const brand = { value: brandId, onChange: setBrandId };
 
   return (

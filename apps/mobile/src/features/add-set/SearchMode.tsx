@@ -3,6 +3,7 @@ import { gap } from "@studshelf/design";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Blank } from "@/components/Blank";
+import { Button } from "@/components/Button";
 import { Chip, ChipLine } from "@/components/Chip";
 import { SearchField } from "@/components/fields/SearchField";
 import { LongList } from "@/components/LongList";
@@ -78,8 +79,10 @@ export function SearchMode({
           <Blank
             art="search-outline"
             title="No sets found"
-            text="Try fewer words or all brands, or enter the set by hand."
-          />
+            text="Try fewer words, or enter the set by hand."
+          >
+            {brand.value && <Button label="Search all brands" onPress={() => brand.onChange("")} />}
+          </Blank>
         )}
       </Remote>
     ) : (

@@ -1,4 +1,4 @@
-import { type OwnedSet, setTitle } from "@studshelf/core";
+import { type OwnedSet, setTitle, WHEEL_SLICES } from "@studshelf/core";
 import { blend, palette, typeface, wheelColors } from "@studshelf/design";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -36,7 +36,7 @@ function Label({ set, dark }: { set: OwnedSet; dark: boolean }): ReactElement {
       transform="rotate(-90)"
       fill={dark ? palette.onAccent : palette.text}
       fontFamily={typeface.semibold}
-      fontSize={11.5}
+      fontSize={12.5}
     >
       <Text x={RADIUS - 9} y={second ? -3 : 4} textAnchor="end">
         {first}
@@ -60,7 +60,8 @@ interface Props {
 export function Wheel({ sets, pickedId, rotation }: Props): ReactElement {
   const size = Math.min(useWindowDimensions().height * 0.34, 284);
   const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
-  const count = Math.max(sets.length, 2);
+  // A wheel that cannot spin yet shows its empty places.
+  const count = sets.length < 2 ? WHEEL_SLICES : sets.length;
   return (
     <View
       accessible
@@ -71,17 +72,21 @@ export function Wheel({ sets, pickedId, rotation }: Props): ReactElement {
       <Animated.View style={turning}>
         <Svg width={size} height={size} viewBox="-142 -142 284 284">
           <Circle r={141} fill={palette.card} stroke={palette.hairline} />
-          {sets.map((set, at) => (
-            <G key={set.id} transform={`rotate(${(at * 360) / count})`}>
-              <Path
-                d={wedge(count)}
-                fill={set.id === pickedId ? palette.accent : wheelColors[at]}
-                stroke={palette.canvas}
-                strokeWidth={2}
-              />
-              <Label set={set} dark={set.id === pickedId} />
-            </G>
-          ))}
+          {wheelColors.slice(0, count).map((color, at) => {
+            const set = sets[at];
+            const fill = set && (set.id === pickedId ? palette.accent : color);
+            return (
+              <G key={color} transform={`rotate(${(at * 360) / count})`}>
+                <Path
+                  d={wedge(count)}
+                  fill={fill ?? palette.raised}
+                  stroke={palette.canvas}
+                  strokeWidth={2}
+                />
+                {set && <Label set={set} dark={set.id === pickedId} />}
+              </G>
+            );
+          })}
           <Circle r={27} fill={palette.card} />
           <Circle r={18} fill={palette.accent} />
           <Circle r={12} fill={blend(palette.accent, palette.text, 0.7)} />

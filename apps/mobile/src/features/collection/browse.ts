@@ -2,10 +2,10 @@ import {
   type Brand,
   type Entry,
   fold,
+  joinedWords,
   type OwnedSet,
   queryWords,
   type Status,
-  searchWords,
   setTitle,
 } from "@studshelf/core";
 import { onceFor } from "../sets/memo";
@@ -39,7 +39,7 @@ const ownText = onceFor((entry: Entry): string => {
 const brandTexts = onceFor((brands: readonly Brand[]) =>
   brands.map(({ id, name, aliases }) => ({
     id,
-    text: [name, ...aliases].map((one) => searchWords(one).join("")).join(" "),
+    text: [name, ...aliases].map(joinedWords).join(" "),
   })),
 );
 

@@ -23,13 +23,14 @@ function Review({ submission }: { submission: Submission }): ReactElement {
   const { prompt } = useSheets();
 
   async function reject(): Promise<void> {
-    const reason = await prompt("Reject this submission", {
+    await prompt("Reject this submission", {
       label: "Reason",
       hint: "The contributor will read this",
       action: "Reject",
       schema: contract.reject.body.shape.reason,
+      commit: (reason) =>
+        curate((api) => api.reject({ params: { id }, body: { reason } }), "Rejected"),
     });
-    if (reason) await curate((api) => api.reject({ params: { id }, body: { reason } }), "Rejected");
   }
 
   return (

@@ -1,5 +1,5 @@
-import type { SetIdentity } from "@studshelf/core";
-import type { ReactElement } from "react";
+import { type CatalogFacts, type SetIdentity, setKey } from "@studshelf/core";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
@@ -7,15 +7,27 @@ import { Txt } from "@/components/Txt";
 import { useNearNumbers } from "../catalog/queries";
 import { HoldingTags } from "../sets/Holding";
 import { SetRow } from "../sets/SetRow";
+import { useMySubmissions } from "../submissions/queries";
 import type { FormOpener } from "./opening";
 
 interface Props {
   sought: SetIdentity;
   onPick: FormOpener["withSet"];
   onSubmit(): void;
+  onSubmitted(facts: Partial<CatalogFacts>): void;
 }
 
-export function LookupMiss({ sought, onPick, onSubmit }: Props): ReactElement {
+export function LookupMiss({ sought, onPick, onSubmit, onSubmitted }: Props): ReactElement {
+  const sent = useMySubmissions().data?.items.find(
+    ({ kind, status, payload }) =>
+      kind === "new" &&
+      status === "pending" &&
+      setKey({ ...sought, ...payload }) === setKey(sought),
+  )?.payload;
+  const tell = useEffectEvent(onSubmitted);
+  useEffect(() => {
+    if (sent) tell(sent);
+  }, [sent]);
   const near = useNearNumbers(sought).data?.items ?? [];
   return (
     <>
@@ -23,7 +35,12 @@ export function LookupMiss({ sought, onPick, onSubmit }: Props): ReactElement {
         title="Not in the catalog yet"
         text="Enter it by hand below. Submit it, and the next collector will find it."
       >
-        <Button look="pill" label="Submit to catalog" onPress={onSubmit} />
+        <Button
+          look="pill"
+          label={sent ? "Sent for review" : "Submit to catalog"}
+          disabled={Boolean(sent)}
+          onPress={onSubmit}
+        />
       </Notice>
       {near.length > 0 && (
         <View>

@@ -1,4 +1,4 @@
-import type { ListName, SetIdentity } from "@studshelf/core";
+import type { CatalogFacts, ListName, SetIdentity } from "@studshelf/core";
 import { gap } from "@studshelf/design";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -18,9 +18,10 @@ import { openSubmission } from "../submissions/opening";
 import type { Draft } from "./draft";
 import { LookupMiss } from "./LookupMiss";
 import type { FormOpener, Origin } from "./opening";
+import { countAsTyped } from "./typed";
 
 interface Props {
-  form: Pick<Form<SetIdentity & { name: string }>, "values" | "field" | "text">;
+  form: Pick<Form<SetIdentity & { name: string; pieces?: string }>, "values" | "field" | "text">;
   start: Draft<ListName>["start"];
   /** Only a new entry has one. */
   origin: Origin | undefined;
@@ -31,6 +32,12 @@ interface Props {
 export function WhichSet({ form, start, origin, onPickNear }: Props): ReactElement {
   const brandName = useBrandName();
   const typed = { ...form.values, setNumber: form.values.setNumber.trim() };
+
+  function fillBlanks({ name = "", pieces }: Partial<CatalogFacts>): void {
+    if (!typed.name) form.field("name").onChange(name);
+    if (typed.pieces === "") form.field("pieces").onChange(countAsTyped(pieces));
+  }
+
   return (
     <>
       {start.catalog && <SetPicture set={start} size={150} wide />}
@@ -38,6 +45,7 @@ export function WhichSet({ form, start, origin, onPickNear }: Props): ReactEleme
         <LookupMiss
           sought={start}
           onPick={onPickNear}
+          onSubmitted={fillBlanks}
           onSubmit={() => openSubmission("new", typed)}
         />
       )}

@@ -44,7 +44,7 @@ export function editOf<L extends ListName>(
   const shown: FieldsOf[L] = { ...start, ...typed };
   const catalog = setKey(shown) === setKey(start) ? start.catalog : null;
   const values: { name: string; pieces?: number } = shown;
-  const inherited = start.inherited?.filter((name) => values[name] === catalog?.[name]);
+  const inherited = start.inherited?.filter((name) => values[name] === start.catalog?.[name]);
   const fields = enteredFields(list, { ...shown, inherited });
   return existing
     ? changing(list, { ...existing, ...enteredFields(list, existing) }, fields)

@@ -19,6 +19,7 @@ import { type Draft, editOf } from "../entry-form/draft";
 import { type Origin, useOpenForm } from "../entry-form/opening";
 import { WhichSet } from "../entry-form/WhichSet";
 import { STATUS_OPTIONS } from "../sets/status";
+import { useHolding } from "../sets/use-holding";
 import { useShelf } from "../shelf/shelf-context";
 import { useSave } from "../shelf/use-save";
 import { asTyped, setFormSchema } from "./form-values";
@@ -35,18 +36,20 @@ interface Props {
   wish?: Wish;
 }
 
-export function OwnedSetForm({ title, draft, origin, wish }: Props): ReactElement {
+export function OwnedSetForm({ title, draft, origin, wish: gotten }: Props): ReactElement {
   const { start, existing, refused } = draft;
   const [shelf, save, own] = [useShelf(), useSave(), useOwnPhoto(start)];
   const form = useForm(setFormSchema, asTyped(start, own.photo));
   const { brandId, status } = form.values;
   const leave = useLeaveGuard(form.isDirty);
   const reopen = useOpenForm("owned", { status, how: "replace" });
-  const askWhere = useDuplicateQuestion(form.values);
+  const holding = useHolding(form.values);
+  const askWhere = useDuplicateQuestion(holding);
+  const wish = gotten ?? (origin && holding.wish);
 
   const saveThen = (next: () => void): (() => Promise<void>) =>
     form.submit(async ({ photo, ...fields }) => {
-      const placement = existing ? {} : await askWhere(fields);
+      const placement = existing ? {} : await askWhere({ ...fields, photoPath: photo });
       if (!placement) return;
       const { addTo } = placement;
       const edit = addTo
@@ -56,8 +59,9 @@ export function OwnedSetForm({ title, draft, origin, wish }: Props): ReactElemen
         ? [unlessRefused((addTo ?? start).id, removing("wishlist", wish))]
         : [];
 
-      await save([edit, ...fulfilled], existing ? "Saved" : `${setTitle(fields)} added`, {
-        undoable: Boolean(wish),
+      const added = `${setTitle(fields)} ${wish ? "moved from your wishlist" : "added"}`;
+      await save([edit, ...fulfilled], existing ? "Saved" : added, {
+        undoable: Boolean(wish ?? addTo),
       });
       if (!addTo && form.changed("photo")) await own.queue(photo);
       if (refused) await shelf.discardRefused([refused]);
@@ -76,18 +80,13 @@ export function OwnedSetForm({ title, draft, origin, wish }: Props): ReactElemen
     <DeleteButton
       list="owned"
       entry={existing}
-      onDeleted={() => leave(() => router.dismissTo("/"))}
+      onDeleted={() => leave(() => router.dismissAll())}
     />
   );
 
   return (
     <Screen title={title} action={action} footer={footer}>
-      <WhichSet
-        form={form}
-        start={start}
-        origin={origin}
-        onPickNear={(set) => leave(() => reopen.withSet(set))}
-      />
+      <WhichSet form={form} start={start} origin={origin} onPickNear={reopen.withSet} />
       <View style={layout.columns}>
         <TextField
           half

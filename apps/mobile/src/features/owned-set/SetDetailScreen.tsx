@@ -9,6 +9,7 @@ import { Notice } from "@/components/Notice";
 import { RoundButton } from "@/components/RoundButton";
 import { Screen } from "@/components/Screen";
 import { Segments } from "@/components/Segments";
+import { useSheets } from "@/components/use-sheets";
 import { CatalogFacts } from "../catalog/CatalogFacts";
 import { CatalogRows } from "../catalog/CatalogRows";
 import { usePhotoChoice } from "../photos/use-photo-choice";
@@ -29,13 +30,20 @@ export function SetGone(): ReactElement {
 function SetDetail({ set }: { set: OwnedSet }): ReactElement {
   const { catalog } = set;
   const [save, setStatus] = [useSave(), useSetStatus()];
-  const { choosePhoto } = usePhotoChoice();
+  const [{ choosePhoto }, { confirm }] = [usePhotoChoice(), useSheets()];
   const { photo, queue } = useOwnPhoto(set);
   const kind = catalog ? "correction" : "new";
 
   async function changePhoto(): Promise<void> {
     const chosen = await choosePhoto(Boolean(photo));
-    if (chosen !== undefined) await queue(chosen);
+    const isOnlyCopy = chosen === null && photo !== set.photoPath;
+    const question = {
+      title: "Remove this photo?",
+      text: "It has not been uploaded yet, so this cannot be undone.",
+      yes: "Remove",
+    };
+    if (chosen === undefined || (isOnlyCopy && !(await confirm(question)))) return;
+    await queue(chosen);
     if (chosen === null && set.photoPath)
       await save([changing("owned", set, { photoPath: null })], "Photo removed");
   }

@@ -1,13 +1,7 @@
-import {
-  amountAsTyped,
-  type OwnedFields,
-  ownedFieldsSchema,
-  pick,
-  typedAmountSchema,
-} from "@studshelf/core";
+import { type OwnedFields, ownedFieldsSchema, pick, typedAmountSchema } from "@studshelf/core";
 import { z } from "zod";
 import type { Form } from "@/components/fields/use-form";
-import { countAsTyped, typedCountSchema } from "../entry-form/typed-count";
+import { countAsTyped, priceAsTyped, typedCountSchema } from "../entry-form/typed";
 
 const { shape } = ownedFieldsSchema;
 const count = typedCountSchema.transform((typed) => typed ?? 0);
@@ -41,7 +35,7 @@ export function asTyped(set: OwnedFields, photo: string | null): SetForm["values
     ...pick({ ...set, photo }, typedSchema.keyof().options),
     pieces: countAsTyped(set.pieces),
     quantity: countAsTyped(set.quantity),
-    price: amountAsTyped(set.price),
+    price: priceAsTyped(set.price),
     tags: set.tags.join(", "),
   };
 }

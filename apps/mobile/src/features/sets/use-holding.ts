@@ -21,8 +21,9 @@ function bySet<Some extends Entry>(entries: readonly Some[]): Map<string, Some[]
 
 const [ownedBySet, wishesBySet] = [onceFor(bySet<OwnedSet>), onceFor(bySet<Wish>)];
 
-export function useHolding(set: SetIdentity): Holding {
-  const entries = ownedBySet(useStored("owned")).get(setKey(set)) ?? [];
-  const wish = wishesBySet(useStored("wishlist")).get(setKey(set))?.[0];
+export function useHolding({ brandId, setNumber }: SetIdentity): Holding {
+  const key = setKey({ brandId, setNumber: setNumber.trim() });
+  const entries = ownedBySet(useStored("owned")).get(key) ?? [];
+  const wish = wishesBySet(useStored("wishlist")).get(key)?.[0];
   return { entries, wish, copies: entries.reduce((sum, entry) => sum + entry.quantity, 0) };
 }

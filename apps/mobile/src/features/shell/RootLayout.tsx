@@ -11,6 +11,7 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect } from "react";
 import { SheetHost } from "@/components/SheetHost";
+import { TapGuard } from "@/components/TapGuard";
 import { ToastHost } from "@/components/ToastHost";
 import { SessionProvider } from "../session/SessionProvider";
 
@@ -36,11 +37,13 @@ export function RootLayout(): ReactElement | null {
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
       <SessionProvider>
-        <ToastHost>
-          <SheetHost>
-            <Stack screenOptions={{ headerShown: false, animation: "fade" }} />
-          </SheetHost>
-        </ToastHost>
+        <TapGuard>
+          <ToastHost>
+            <SheetHost>
+              <Stack screenOptions={{ headerShown: false, animation: "fade" }} />
+            </SheetHost>
+          </ToastHost>
+        </TapGuard>
       </SessionProvider>
     </ThemeProvider>
   );

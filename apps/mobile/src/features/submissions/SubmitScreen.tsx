@@ -11,7 +11,7 @@ import { Txt } from "@/components/Txt";
 import { useToast } from "@/components/toast-context";
 import { useOnline } from "@/device/services";
 import { useCatalogSet } from "../catalog/queries";
-import { typedCountSchema } from "../entry-form/typed-count";
+import { typedCountSchema } from "../entry-form/typed";
 import { PhotoField } from "../photos/PhotoField";
 import { useWaitingPhoto } from "../photos/use-waiting-photo";
 import { useApi } from "../session/session-context";

@@ -1,5 +1,4 @@
 import {
-  amountAsTyped,
   CATALOG_FACT_NAMES,
   type CatalogFacts,
   catalogFactsSchema,
@@ -10,7 +9,7 @@ import {
 } from "@studshelf/core";
 import { z } from "zod";
 import { type Form, useForm } from "@/components/fields/use-form";
-import { countAsTyped, typedCountSchema } from "../entry-form/typed-count";
+import { countAsTyped, priceAsTyped, typedCountSchema } from "../entry-form/typed";
 import { useUser } from "../session/session-context";
 
 export const FACT_LABELS: Record<keyof CatalogFacts, string> = {
@@ -66,9 +65,9 @@ export function useFactsForm(known: Partial<CatalogFacts>): FactsForm {
     pieces: countAsTyped(facts.pieces),
     theme: facts.theme ?? "",
     ean: facts.ean ?? "",
-    msrp: amountAsTyped(facts.msrp),
+    msrp: priceAsTyped(facts.msrp),
     msrpCurrency: facts.msrpCurrency ?? currency,
-    estValue: amountAsTyped(facts.estValue),
+    estValue: priceAsTyped(facts.estValue),
     valueCurrency: facts.valueCurrency ?? currency,
   });
 }

@@ -1,5 +1,5 @@
+import type { Wish } from "@studshelf/core";
 import {
-  amountAsTyped,
   PRIORITIES,
   PRIORITY_LABELS,
   pick,
@@ -20,12 +20,15 @@ import { useLeaveGuard } from "@/components/fields/use-leave-guard";
 import { layout } from "@/components/layout";
 import { goBack, Screen } from "@/components/Screen";
 import { Segments } from "@/components/Segments";
+import { useSheets } from "@/components/use-sheets";
 import { CatalogFacts } from "../catalog/CatalogFacts";
 import { CatalogRows } from "../catalog/CatalogRows";
 import { DeleteButton } from "../entry-form/DeleteButton";
 import { type Draft, editOf } from "../entry-form/draft";
 import { type Origin, useOpenForm } from "../entry-form/opening";
+import { priceAsTyped } from "../entry-form/typed";
 import { WhichSet } from "../entry-form/WhichSet";
+import { useHolding } from "../sets/use-holding";
 import { useShelf } from "../shelf/shelf-context";
 import { useSave } from "../shelf/use-save";
 
@@ -44,12 +47,30 @@ export function WishForm({
   const [shelf, save] = [useShelf(), useSave()];
   const form = useForm(schema, {
     ...pick(start, schema.keyof().options),
-    targetPrice: amountAsTyped(start.targetPrice),
+    targetPrice: priceAsTyped(start.targetPrice),
   });
   const leave = useLeaveGuard(form.isDirty);
   const reopen = useOpenForm("wishlist", { how: "replace" });
 
+  const { wish: twin } = useHolding(form.values);
+  const { ask } = useSheets();
+  const gotIt = existing && {
+    label: "Got it",
+    onPress: () => router.replace(`/set/new?wishId=${existing.id}`),
+  };
+
+  async function offerTwin({ id }: Wish): Promise<void> {
+    const answers = [{ value: true, label: "Open that wish" }];
+    const open = await ask({
+      title: "Already on your wishlist",
+      text: "A set needs only one wish.",
+      answers,
+    });
+    if (open) leave(() => router.replace(`/wish/${id}`));
+  }
+
   const submit = form.submit(async (fields) => {
+    if (twin && origin) return offerTwin(twin);
     await save(
       [editOf("wishlist", draft, fields)],
       existing ? "Saved" : `${setTitle(fields)} added to your wishlist`,
@@ -67,14 +88,9 @@ export function WishForm({
           <DeleteButton list="wishlist" entry={existing} onDeleted={() => leave(goBack)} />
         )
       }
-      footer={<Submit form={form} label="Save" onPress={submit} />}
+      footer={<Submit form={form} label="Save" onPress={submit} other={gotIt} />}
     >
-      <WhichSet
-        form={form}
-        start={start}
-        origin={origin}
-        onPickNear={(set) => leave(() => reopen.withSet(set))}
-      />
+      <WhichSet form={form} start={start} origin={origin} onPickNear={reopen.withSet} />
       <Field label="Priority">
         <Segments label="Priority" options={PRIORITY_OPTIONS} {...form.field("priority")} />
       </Field>
