@@ -13,9 +13,9 @@ import type { Memory } from "./memory";
 
 export function memoryLists(memory: Memory): ListStore {
   return {
-    async standing(userId, list, rowId) {
+    async standing(userId, list, { id }) {
       const { generation, rows } = memory.account(userId);
-      return { generation, rowRevision: rows[list].get(rowId)?.revision ?? 0 };
+      return { generation, rowRevision: rows[list].get(id)?.revision ?? 0, hasNewer: true };
     },
     async renewGeneration(userId) {
       memory.account(userId).generation = randomUUID();
@@ -42,7 +42,7 @@ export function memoryLists(memory: Memory): ListStore {
       account.badges.push(...awards);
       const revision = ++memory.revision;
       for (const [rowId, state] of changed) rows.set(rowId, { ...state, revision });
-      return results;
+      return { results, generation: account.generation };
     },
 
     changedAfter: async (userId, list, after) =>

@@ -1,5 +1,5 @@
 import { openSession } from "@studshelf/api/auth/sessions";
-import { Failure } from "@studshelf/core";
+import { Failure, tallyOf } from "@studshelf/core";
 import { createApiClient } from "@studshelf/mobile/api/client";
 import { adding, changing, removing } from "@studshelf/offline";
 import fc from "fast-check";
@@ -120,7 +120,7 @@ function expectKeptOrReplaced({ id, seen, fields, deleted }, accepted, rows) {
 }
 
 async function runHistory(steps) {
-  const { accounts, sessions } = world.backend.parts.stores;
+  const { accounts, sessions, lists } = world.backend.parts.stores;
   const { user, token } = await openSession(
     sessions,
     await accounts.create({ email: null, displayName: "Syncing", currency: "EUR" }),
@@ -156,6 +156,7 @@ async function runHistory(steps) {
     expect([byId([...owned, ...wishlist]), waitingEdits, refused]).toEqual([onServer, 0, []]);
   }
   for (const edit of saved) expectKeptOrReplaced(edit, accepted, onServer);
+  expect(await lists.tally(user.id)).toEqual(tallyOf(devices[0].shelf.snapshot().owned));
   world.logLines.length = 0;
 }
 

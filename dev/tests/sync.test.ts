@@ -122,6 +122,7 @@ test("the server holds the limit of 20,000 where two devices fill the last place
       jsonb_populate_record(one, jsonb_build_object('id', md5(serial::text))) as copy where one.user_id = $1`,
     [user.user.id],
   );
+  await world.sql("update users set counts = null where id = $1", [user.user.id]);
   const outcomes = await Promise.allSettled([addSets(user, {}), addWishes(user, {})]);
   expect(outcomes.flatMap(({ reason }) => reason?.message ?? [])).toEqual([
     expect.stringContaining("20,000"),

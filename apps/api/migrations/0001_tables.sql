@@ -55,6 +55,7 @@ CREATE TABLE "users" (
 	"show_collection" boolean DEFAULT false NOT NULL,
 	"is_curator" boolean DEFAULT false NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
+	"counts" jsonb,
 	"generation" text DEFAULT left(gen_random_uuid()::text, 8) NOT NULL,
 	"day_offset" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
@@ -232,6 +233,7 @@ CREATE INDEX "submissions_user" ON "submissions" USING btree ("user_id","created
 CREATE INDEX "submissions_status" ON "submissions" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "owned_sets_cursor" ON "owned_sets" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "owned_sets_key" ON "owned_sets" USING btree ("set_key");--> statement-breakpoint
+CREATE INDEX "owned_sets_added" ON "owned_sets" USING btree ("user_id","added_at","id") WHERE "owned_sets"."live";--> statement-breakpoint
 CREATE INDEX "owned_sets_photo" ON "owned_sets" USING btree ("photo_path") WHERE "owned_sets"."photo_path" is not null;--> statement-breakpoint
 CREATE INDEX "wishes_cursor" ON "wishes" USING btree ("user_id","revision","id");--> statement-breakpoint
 CREATE INDEX "wishes_key" ON "wishes" USING btree ("set_key");

@@ -11,7 +11,7 @@ export const daySchema = z.iso
 /** A point in time, kept in UTC to the millisecond so that two of them compare as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true, error: "Use a time such as 2026-03-14T09:30:00Z" })
-  .overwrite((instant) => new Date(instant).toISOString())
+  .overwrite((instant) => (/\.\d{3}Z$/.test(instant) ? instant : new Date(instant).toISOString()))
   .refine((instant) => instant >= "1970-01-02" && instant < "9999", "Use a time after 1970");
 
 /** The day that it is on this device at `moment`. */

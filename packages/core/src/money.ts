@@ -12,6 +12,8 @@ const DECIMALS = 4;
 
 /** An amount in whole ten-thousandths, in which sums are exact. */
 export function toUnits(amount: string): bigint {
+  // A double holds any price exactly to four places, and reading one is far faster than a BigInt.
+  if (amount.length <= 10) return BigInt(Math.round(Number(amount) * 10 ** DECIMALS));
   const [whole = "", fraction = ""] = amount.split(".");
   return BigInt(whole + fraction.padEnd(DECIMALS, "0"));
 }

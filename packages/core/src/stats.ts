@@ -49,6 +49,9 @@ function slot<V>(map: Map<string, V>, key: string, create: () => V): V {
 const newBrand = (): BrandSums => ({ pieces: 0, spending: new Purse(), paidPieces: new Purse() });
 const newMonth = (): { spent: Purse; built: number } => ({ spent: new Purse(), built: 0 });
 
+const unitsOf = (amount: string, copies: number): bigint =>
+  copies === 1 ? toUnits(amount) : toUnits(amount) * BigInt(copies);
+
 function brandStats(brandId: string, sets: number, sums: BrandSums, currency: string): BrandStats {
   const spending = sums.spending.totals(currency);
   const paid = sums.paidPieces.total(spending[0].currency);
@@ -68,14 +71,14 @@ export function statsOf(sets: readonly OwnedSet[], userCurrency: string): Stats 
     const { quantity, currency, catalog } = set;
     const brand = slot(brands, set.brandId, newBrand);
     const pieces = set.pieces * quantity;
-    const paid = set.price === null ? null : toUnits(set.price) * BigInt(quantity);
+    const paid = set.price === null ? null : unitsOf(set.price, quantity);
 
     brand.pieces += pieces;
     if (!pieces) lacking.pieces += quantity;
     if (set.builtOn) slot(months, set.builtOn.slice(0, 7), newMonth).built += quantity;
 
     if (catalog?.estValue && catalog.valueCurrency) {
-      value.add(catalog.valueCurrency, toUnits(catalog.estValue) * BigInt(quantity), quantity);
+      value.add(catalog.valueCurrency, unitsOf(catalog.estValue, quantity), quantity);
     } else if (paid === null) lacking.value += quantity;
     else value.add(currency, paid, quantity);
 

@@ -3,7 +3,7 @@ import { createPhotoDescriber } from "@studshelf/identify";
 import { type CatalogRow, type RowError, readCatalogFile } from "../catalog/file";
 import { loadSets } from "../catalog/load";
 import { loadPhotos } from "../catalog/load-photos";
-import type { Db } from "../db/connection";
+import type { PooledDb } from "../db/connection";
 import { mediaFolder } from "../gateways/media-files";
 import { photoLibrary } from "../media/photos";
 import { catalogStore } from "../stores/catalog";
@@ -29,7 +29,11 @@ function listErrors(errors: RowError[]): void {
   for (const { row, message } of errors) console.log(`Row ${row}: ${message}`);
 }
 
-async function importPhotos(db: Db, rows: CatalogRow[], folders: PhotoFolders): Promise<void> {
+async function importPhotos(
+  db: PooledDb,
+  rows: CatalogRow[],
+  folders: PhotoFolders,
+): Promise<void> {
   const describer = createPhotoDescriber(availableParallelism());
   const { loaded, errors } = await loadPhotos(db, rows, {
     folder: folders.from,
@@ -40,7 +44,11 @@ async function importPhotos(db: Db, rows: CatalogRow[], folders: PhotoFolders): 
   console.log(`Photos: ${loaded} loaded, ${errors.length} bad.`);
 }
 
-export async function importCatalog(db: Db, path: string, photos?: PhotoFolders): Promise<void> {
+export async function importCatalog(
+  db: PooledDb,
+  path: string,
+  photos?: PhotoFolders,
+): Promise<void> {
   const { rows, errors, notes, source } = await readCatalogFile(
     path,
     await catalogStore(db).brands(),

@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { connect, type Db } from "../db/connection";
+import { connect, type PooledDb } from "../db/connection";
 import { prepareDatabase } from "../db/prepare";
 import { exitWith } from "../log";
 import { adminSettingsSchema, mediaSettingsSchema, readSettings } from "../settings";
@@ -7,7 +7,7 @@ import { renewGeneration } from "../stores/generation";
 import { importCatalog } from "./catalog-import";
 import { addBrand, listFeedback, setCurator } from "./commands";
 
-async function withDatabase(work: (db: Db) => Promise<void>): Promise<void> {
+async function withDatabase(work: (db: PooledDb) => Promise<void>): Promise<void> {
   const connection = connect(readSettings(adminSettingsSchema, process.env).DATABASE_URL);
   await prepareDatabase(connection);
   await work(connection.db);

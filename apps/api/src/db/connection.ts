@@ -6,8 +6,10 @@ import pg from "pg";
 /** The database, or a transaction in it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
 
+export type PooledDb = Db & { $client: pg.Pool };
+
 export interface Connection {
-  db: Db;
+  db: PooledDb;
   pool: pg.Pool;
 }
 

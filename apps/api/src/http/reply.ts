@@ -18,6 +18,6 @@ export async function jsonReply(
   if (text.length < COMPRESS_FROM || !context.req.header("Accept-Encoding")?.includes("gzip")) {
     return context.body(text, status, headers);
   }
-  const packed = await compress(text, { level: 3 });
+  const packed = await compress(text, { level: 1, chunkSize: 2 ** 18 });
   return context.body(packed, status, { ...headers, "Content-Encoding": "gzip" });
 }

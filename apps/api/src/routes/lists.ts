@@ -12,7 +12,8 @@ import {
 } from "@studshelf/core";
 import type { Handlers } from "../http/handlers";
 import type { Parts } from "../parts";
-import type { ChangedRow, Position } from "../stores/lists";
+import type { Position, Standing } from "../stores/generation";
+import type { ChangedRow } from "../stores/lists";
 
 const START: Position = { revision: 0, id: "00000000-0000-0000-0000-000000000000" };
 const CURSOR = /^([\w-]+)\.(\d{1,15})\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
@@ -37,9 +38,8 @@ export function listRoutes({ stores: { lists }, brands }: Parts): Handlers<typeo
   async function push(list: ListName, user: User, changes: unknown[]): Promise<Reply<"pushOwned">> {
     const batch = receiveChanges(list, changes);
     const brandIds = await brands.ids(batch.flatMap(({ change }) => change?.fields?.brandId ?? []));
-    const { generation } = await lists.standing(user.id, list, START.id);
-    const results = await lists.push({ user, list, batch, brandIds });
-    return { results, generation, serverTime: new Date().toISOString() };
+    const pushed = await lists.push({ user, list, batch, brandIds });
+    return { ...pushed, serverTime: new Date().toISOString() };
   }
 
   /** Where a pull goes on. A cursor of another generation means nothing here, so it starts over. */
@@ -47,11 +47,12 @@ export function listRoutes({ stores: { lists }, brands }: Parts): Handlers<typeo
     list: ListName,
     userId: string,
     since?: string,
-  ): Promise<{ generation: string; after: Position }> {
-    const cursor = since ? readCursor(since) : undefined;
-    const { generation, rowRevision } = await lists.standing(userId, list, (cursor ?? START).id);
-    if (cursor?.generation !== generation) return { generation, after: START };
-    if (rowRevision >= cursor.revision) return { generation, after: cursor };
+  ): Promise<Standing & { after: Position }> {
+    if (!since) return { ...(await lists.standing(userId, list, START)), after: START };
+    const after = readCursor(since);
+    const standing = await lists.standing(userId, list, after);
+    if (after.generation !== standing.generation) return resume(list, userId);
+    if (standing.rowRevision >= after.revision) return { ...standing, after };
     // Rows stay and revisions only rise, so the database has been restored without notice.
     await lists.renewGeneration(userId);
     return resume(list, userId);
@@ -62,8 +63,8 @@ export function listRoutes({ stores: { lists }, brands }: Parts): Handlers<typeo
     user: User,
     since?: string,
   ): Promise<PulledPage<L>> {
-    const { generation, after } = await resume(list, user.id, since);
-    const changed = await lists.changedAfter(user.id, list, after);
+    const { generation, after, hasNewer } = await resume(list, user.id, since);
+    const changed = hasNewer ? await lists.changedAfter(user.id, list, after) : [];
     const page = changed.slice(0, LIMITS.rowsPerPull);
     const gone = page.filter((row) => !row.live);
     const last = page.at(-1) ?? after;

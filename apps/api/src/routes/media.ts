@@ -32,14 +32,14 @@ export function mediaRoutes({ stores, photos, throttle }: Parts): Handlers<typeo
       await submissions.attachPhoto(id, photoPath);
     } else {
       const batch = receiveChanges("owned", [{ id, updatedAt, fields: { photoPath } }]);
-      const [result] = await lists.push({
+      const { results } = await lists.push({
         user,
         list: "owned",
         batch,
         brandIds: new Set(),
         liveOnly: true,
       });
-      const refusal = result?.error;
+      const refusal = results[0]?.error;
       if (!refusal) return;
       throw new Failure(
         refusal.code === "clock_ahead" ? "clock_ahead" : "not_found",

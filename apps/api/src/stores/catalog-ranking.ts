@@ -8,7 +8,8 @@ import {
   mainDigits,
 } from "@studshelf/core";
 import { and, desc, type SQL, sql } from "drizzle-orm";
-import type { Db } from "../db/connection";
+import type { PooledDb } from "../db/connection";
+import { prepareManyRows } from "../db/many-rows";
 import { catalogSets } from "../db/schema/catalog";
 import { catalogSetColumns, isListed } from "./catalog-columns";
 
@@ -47,40 +48,42 @@ type Ranking = (
   brandId: string | undefined,
 ) => Promise<CatalogSet[]>;
 
-export function catalogRanking(db: Db): Ranking {
+export function catalogRanking(db: PooledDb): Ranking {
   const { words, searchName, brandId, setNumber, prominence } = catalogSets;
-  const phrase = sql.placeholder("phrase");
-  // The subquery hides the words from the planner, which would scan the table for common ones.
-  const has = (terms: string): SQL =>
-    sql`(${words} @@ (select ${sql.placeholder(terms)}::tsquery))`;
-  const beginsSo = sql`${searchName} between ${phrase} and ${sql.placeholder("pastPhrase")}`;
-  const isOfBrand = sql`${brandId} = coalesce(${sql.placeholder("brandId")}, ${brandId})`;
-  const candidates = [
-    has("largeWhole"),
-    has("wholeOwn"),
-    has("begun"),
-    sql`${beginsSo} order by ${searchName}`,
-  ].map((where) => sql`array(select ctid from ${catalogSets} where ${where} limit ${CANDIDATES})`);
+  // Subqueries hide the values from the planner, which would scan the table for common words.
+  const given = (name: string, type = "text"): SQL =>
+    sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+  const has = (terms: string): SQL => sql`(${words} @@ ${given(terms, "tsquery")})`;
+  const phrase = given("phrase");
+  const beginsSo = sql`${searchName} between ${phrase} and ${given("pastPhrase")}`;
+  const isOfBrand = sql`${brandId} = coalesce(${given("brandId")}, ${brandId})`;
+  const some = (where: SQL): SQL =>
+    sql`array(select ctid from ${catalogSets} where ${where} limit ${CANDIDATES})`;
+  // Beginnings of words cost the most to look up, and rank below enough whole words anyway.
+  const candidates = sql`${some(has("largeWhole"))} || ${some(sql`${beginsSo} order by ${searchName}`)} || (
+    select case when cardinality(own) < ${CANDIDATES} then own || ${some(has("begun"))} else own end
+    from (select ${some(has("wholeOwn"))} as own offset 0) as found)`;
 
-  const ranked = db
-    .select(catalogSetColumns)
-    .from(catalogSets)
-    .where(
-      and(
-        sql`ctid = any(${sql.join(candidates, sql` || `)})`,
-        // "is true" keeps the planner on the candidates, and off the indexes.
-        sql`(${has("begun")} or ${beginsSo} and ${isOfBrand}) is true`,
-        isListed,
-      ),
-    )
-    .orderBy(
-      sql`array_position(${sql.placeholder("numbers")}::text[], lower(${setNumber} collate "C"))`,
-      desc(sql`${searchName} = ${phrase}`),
-      desc(sql`${prominence} + 4 * ${has("whole")}::int + 2 * ${has("begunOwn")}::int`),
-      catalogSets.setKey,
-    )
-    .limit(LIMITS.searchResults)
-    .prepare("catalog_search");
+  const ranked = prepareManyRows(db, "catalog_search", catalogSetColumns, (columns) =>
+    db
+      .select(columns)
+      .from(catalogSets)
+      .where(
+        and(
+          sql`ctid = any(${candidates})`,
+          // "is true" keeps the planner on the candidates, and off the indexes.
+          sql`(${has("begun")} or ${beginsSo} and ${isOfBrand}) is true`,
+          isListed,
+        ),
+      )
+      .orderBy(
+        sql`array_position(${sql.placeholder("numbers")}::text[], lower(${setNumber} collate "C"))`,
+        desc(sql`${searchName} = ${phrase}`),
+        desc(sql`${prominence} + 4 * ${has("whole")}::int + 2 * ${has("begunOwn")}::int`),
+        catalogSets.setKey,
+      )
+      .limit(LIMITS.searchResults),
+  );
 
   return (query, spellings, brand) => {
     const terms = (mark: string): string =>
@@ -88,7 +91,7 @@ export function catalogRanking(db: Db): Ranking {
         .map((ofWord) => `(${ofWord.map((word) => `'${word}'${mark}`).join("|")})`)
         .concat(brand ? brandTerm(brand) : [])
         .join("&");
-    return ranked.execute({
+    return ranked({
       whole: terms(""),
       largeWhole: `${terms("")}&${LARGE}`,
       wholeOwn: terms(":A"),

@@ -1,12 +1,12 @@
 import { type CatalogSet, queryWords, respellingsOf, spellingsOf } from "@studshelf/core";
 import { sql } from "drizzle-orm";
-import type { Db } from "../db/connection";
+import type { PooledDb } from "../db/connection";
 import { wordBeginnings } from "../db/schema/catalog";
 import { catalogRanking } from "./catalog-ranking";
 
 export type CatalogSearch = (query: string, brandId: string | undefined) => Promise<CatalogSet[]>;
 
-export function catalogSearch(db: Db): CatalogSearch {
+export function catalogSearch(db: PooledDb): CatalogSearch {
   const rank = catalogRanking(db);
   const beginnings = db
     .select()

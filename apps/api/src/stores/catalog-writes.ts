@@ -33,7 +33,7 @@ async function announce(tx: Db, keys: string[]): Promise<void> {
     const affected = and(isAnyOf(table.setKey, keys), table.live);
     await tx
       .update(users)
-      .set({ revision: sql`${users.revision} + 1` })
+      .set({ revision: sql`${users.revision} + 1`, counts: null })
       .where(inArray(users.id, tx.select({ id: table.userId }).from(table).where(affected)));
     await tx
       .update(table)

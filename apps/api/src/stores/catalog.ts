@@ -9,7 +9,7 @@ import {
 } from "@studshelf/core";
 import { and, desc, eq, ne, sql } from "drizzle-orm";
 import { isAnyOf } from "../db/bulk";
-import type { Db } from "../db/connection";
+import type { PooledDb } from "../db/connection";
 import { brands, catalogSets } from "../db/schema/catalog";
 import { catalogSetColumns, isListed, listedAs } from "./catalog-columns";
 import { type CatalogSearch, catalogSearch } from "./catalog-search";
@@ -24,7 +24,7 @@ export interface CatalogStore {
   withdraw(set: SetIdentity, what: "set" | "photo"): Promise<void>;
 }
 
-export function catalogStore(db: Db): CatalogStore {
+export function catalogStore(db: PooledDb): CatalogStore {
   const byKey = db
     .select(catalogSetColumns)
     .from(catalogSets)

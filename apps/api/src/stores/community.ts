@@ -1,7 +1,8 @@
 import type { OwnedSet, PublicSet } from "@studshelf/core";
 import { type Collector, type CommunityStats, fold, LIMITS } from "@studshelf/core";
-import { and, desc, eq, like, sql } from "drizzle-orm";
-import type { Db } from "../db/connection";
+import { and, eq, like, sql } from "drizzle-orm";
+import type { PooledDb } from "../db/connection";
+import { prepareManyRows } from "../db/many-rows";
 import { users } from "../db/schema/accounts";
 import { catalogSets } from "../db/schema/catalog";
 import { ownedSets } from "../db/schema/lists";
@@ -20,7 +21,7 @@ export interface CommunityStore {
   sets(userId: string, offset: number, limit: number): Promise<ShownSet[]>;
 }
 
-export function communityStore(db: Db, log: Logger): CommunityStore {
+export function communityStore(db: PooledDb, log: Logger): CommunityStore {
   const { id, displayName, avatarPath, showCollection, searchName } = users;
   const { brandId, setNumber, name, pieces, status, quantity } = ownedSets;
 
@@ -30,23 +31,21 @@ export function communityStore(db: Db, log: Logger): CommunityStore {
     .where(and(eq(id, sql.placeholder("id")), users.isPublic))
     .prepare("public_collector");
 
-  const newestFirst = [desc(ownedSets.addedAt), ownedSets.id];
+  const shown = { brandId, setNumber, name, pieces, status, quantity, catalog: carriedColumns };
+  const newestFirst = sql`${ownedSets.addedAt} desc, ${ownedSets.id} desc`;
   const isTheirs = eq(ownedSets.userId, sql.placeholder("userId"));
   // Paged before the join, so that only the page's sets are looked up in the catalog.
-  const idsOnPage = db
-    .select({ id: ownedSets.id })
-    .from(ownedSets)
-    .where(and(isTheirs, ownedSets.live))
-    .orderBy(...newestFirst)
-    .offset(sql.placeholder("offset"))
-    .limit(sql.placeholder("limit"));
-  const page = db
-    .select({ brandId, setNumber, name, pieces, status, quantity, catalog: carriedColumns })
-    .from(ownedSets)
-    .leftJoin(catalogSets, listedAs(ownedSets.setKey))
-    .where(and(isTheirs, sql`${ownedSets.id} = any(array${idsOnPage})`))
-    .orderBy(...newestFirst)
-    .prepare("shown_sets");
+  const isOnPage = sql`${ownedSets.id} = any(array(
+    select id from ${ownedSets} where ${isTheirs} and live order by ${newestFirst}
+    offset ${sql.placeholder("offset")} limit ${sql.placeholder("limit")}))`;
+  const page = prepareManyRows(db, "shown_sets", shown, (columns) =>
+    db
+      .select(columns)
+      .from(ownedSets)
+      .leftJoin(catalogSets, listedAs(ownedSets.setKey))
+      .where(and(isTheirs, isOnPage))
+      .orderBy(newestFirst),
+  );
 
   return {
     stats: communityStatsReader(db, log),
@@ -67,6 +66,6 @@ export function communityStore(db: Db, log: Logger): CommunityStore {
       return collector;
     },
 
-    sets: (userId, offset, limit) => page.execute({ userId, offset, limit }),
+    sets: (userId, offset, limit) => page({ userId, offset, limit }),
   };
 }

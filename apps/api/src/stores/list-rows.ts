@@ -1,5 +1,4 @@
 import {
-  type Counted,
   FIELD_NAMES,
   type FieldsOf,
   type ListName,
@@ -7,16 +6,12 @@ import {
   pick,
   type RowState,
   setKey,
-  type Tally,
-  tallyOf,
 } from "@studshelf/core";
-import { and, eq, getTableColumns, sql, sum } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { isAnyOf, upsertRows } from "../db/bulk";
 import type { Db } from "../db/connection";
-import { catalogSets } from "../db/schema/catalog";
 import { earlyDeletions, ownedSets, wishes } from "../db/schema/lists";
-import { listedAs } from "./catalog-columns";
 
 export const LIST_TABLES: Record<ListName, typeof ownedSets | typeof wishes> = {
   owned: ownedSets,
@@ -78,31 +73,4 @@ export async function saveRows(
   const [table, early] = [LIST_TABLES[list], earlyDeletions];
   await upsertRows(tx, table, rows, { by: [table.userId, table.id] });
   await upsertRows(tx, early, deletions, { by: [early.userId, early.list, early.id] });
-}
-
-export async function countEntries(db: Db, userId: string): Promise<number> {
-  const isTheirs = sql`user_id = ${userId} and live`;
-  return (await db.$count(ownedSets, isTheirs)) + (await db.$count(wishes, isTheirs));
-}
-
-export async function loadTally(db: Db, userId: string): Promise<Tally> {
-  const { brandId, status, quantity, pieces } = ownedSets;
-  const inherited = db
-    .select({ pieces: catalogSets.pieces })
-    .from(catalogSets)
-    .where(listedAs(ownedSets.setKey));
-  const groups: Counted[] = await db
-    .select({
-      brandId,
-      status,
-      quantity: sum(quantity).mapWith(Number),
-      pieces: sum(sql`coalesce(nullif(${pieces}, 0), ${inherited}, 0) * ${quantity}`).mapWith(
-        Number,
-      ),
-    })
-    .from(ownedSets)
-    .where(and(eq(ownedSets.userId, userId), ownedSets.live))
-    .groupBy(brandId, status);
-  // A group's pieces are already those of all its copies.
-  return { ...tallyOf(groups), pieces: groups.reduce((total, group) => total + group.pieces, 0) };
 }

@@ -1,5 +1,5 @@
 import type { CatalogSource } from "@studshelf/identify";
-import type { Db } from "../db/connection";
+import type { PooledDb } from "../db/connection";
 import type { Logger } from "../log";
 import { type AccountStore, accountStore } from "./accounts";
 import { type AlertStore, alertStore } from "./alerts";
@@ -27,7 +27,7 @@ export interface Stores {
   identify: CatalogSource;
 }
 
-export function postgresStores(db: Db, log: Logger): Stores {
+export function postgresStores(db: PooledDb, log: Logger): Stores {
   return {
     accounts: accountStore(db),
     sessions: sessionStore(db),

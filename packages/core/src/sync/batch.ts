@@ -32,6 +32,7 @@ export interface BatchOutcome<L extends ListName> {
   results: ChangeResult[];
   changed: Map<string, RowState<L>>;
   steps: Step[];
+  entryCount: number;
 }
 
 /** A change as it arrived: well-formed, or with the reason why not. */
@@ -55,8 +56,12 @@ export function mergeBatch<L extends ListName>(
   context: BatchContext<L>,
   batch: readonly Received<L>[],
 ): BatchOutcome<L> {
-  const outcome: BatchOutcome<L> = { results: [], changed: new Map(), steps: [] };
-  let { entryCount } = context;
+  const outcome: BatchOutcome<L> = {
+    results: [],
+    changed: new Map(),
+    steps: [],
+    entryCount: context.entryCount,
+  };
   let lastStamp = new Date(context.now).toISOString();
 
   /** False for a replay, which changes nothing. */
@@ -73,10 +78,10 @@ export function mergeBatch<L extends ListName>(
     const after = mergeChange(context.list, before, change, context.currency);
     if (after === before) return false;
     const is = liveFields(after);
-    if (is && !was && entryCount >= LIMITS.entriesPerAccount) {
+    if (is && !was && outcome.entryCount >= LIMITS.entriesPerAccount) {
       throw new Failure("limit_reached", ACCOUNT_FULL);
     }
-    entryCount += Number(Boolean(is)) - Number(Boolean(was));
+    outcome.entryCount += Number(Boolean(is)) - Number(Boolean(was));
     lastStamp = change.updatedAt;
     outcome.changed.set(change.id, after);
     outcome.steps.push({ was, is });

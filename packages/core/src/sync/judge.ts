@@ -11,9 +11,13 @@ interface Standing {
   catalogPieces: ReadonlyMap<string, number | null>;
 }
 
-/** The sets of a batch whose piece count is the catalog's. */
+const piecesIn = (set: Step["is"]): string =>
+  set && "pieces" in set ? `${set.quantity} × ${set.pieces || setKey(set)}` : "";
+
+/** The sets whose piece count, being the catalog's, must be known in order to count a batch. */
 export function keysLackingPieces(steps: readonly Step[]): string[] {
   return steps
+    .filter(({ was, is }) => piecesIn(was) !== piecesIn(is))
     .flatMap(({ was, is }) => [was, is])
     .flatMap((set) => (set && "pieces" in set && !set.pieces ? setKey(set) : []));
 }

@@ -1,10 +1,11 @@
-import type { Provider } from "@studshelf/core";
+import type { Provider, Tally } from "@studshelf/core";
 import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   unique,
@@ -12,6 +13,11 @@ import {
   varchar,
 } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
+
+export type StoredCounts = Omit<Tally, "byBrand"> & {
+  byBrand: [string, number][];
+  entries: number;
+};
 
 export const users = pgTable(
   "users",
@@ -28,6 +34,8 @@ export const users = pgTable(
     isCurator: boolean("is_curator").notNull().default(false),
     /** Raised first by each transaction that writes the user's lists, which orders them. */
     revision: bigint("revision", { mode: "number" }).notNull().default(0),
+    /** Moved on by each push, so that neither a push nor a profile reads the whole collection. */
+    counts: jsonb("counts").$type<StoredCounts>(),
     /** Changes when the user's rows may have stepped back in time. */
     generation: text("generation").notNull().default(sql`left(gen_random_uuid()::text, 8)`),
     /** How many days the device's date was ahead of the server's at its last alert check. */

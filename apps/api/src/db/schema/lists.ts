@@ -53,6 +53,7 @@ export const ownedSets = pgTable(
     primaryKey({ columns: [table.userId, table.id] }),
     index("owned_sets_cursor").on(table.userId, table.revision, table.id),
     index("owned_sets_key").on(table.setKey),
+    index("owned_sets_added").on(table.userId, table.addedAt, table.id).where(sql`${table.live}`),
     index("owned_sets_photo").on(table.photoPath).where(sql`${table.photoPath} is not null`),
   ],
 );
