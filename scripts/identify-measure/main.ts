@@ -32,9 +32,9 @@ async function countPhotos(scratch: Scratch): Promise<number> {
 async function repeatPhotos(scratch: Scratch, photos: number): Promise<void> {
   await scratch.sql(
     `insert into catalog_sets (set_key, brand_id, set_number, name, source, words,
-       search_name, main_digits, photo_features)
+       search_name, main_digits, prominence, photo_features)
      select 'other/' || id || '-' || copy, 'other', id || '-' || copy, name, source, words,
-       search_name, id, photo_features
+       search_name, id, prominence, photo_features
      from generate_series(1, $1) as copy, catalog_sets where photo_features is not null limit $2`,
     [Math.ceil(LARGE_CATALOG_PHOTOS / (photos || 1)), Math.max(0, LARGE_CATALOG_PHOTOS - photos)],
   );
