@@ -1,4 +1,4 @@
-import { type ChildProcess, spawn } from "node:child_process";
+import { type ChildProcess, execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -35,7 +35,7 @@ export async function runAdmin(
 
 export interface ApiProcess {
   url: string;
-  pid: number;
+  residentKilobytes(): number;
   /** Resolves with the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -57,7 +57,7 @@ export async function spawnApi(env: Env): Promise<ApiProcess> {
   }
   return {
     url,
-    pid: child.pid ?? 0,
+    residentKilobytes: () => Number(execFileSync("ps", ["-o", "rss=", "-p", String(child.pid)])),
     async stop(signal) {
       child.kill(signal);
       return (await exited)[0];

@@ -1,6 +1,4 @@
-import { execFile } from "node:child_process";
 import { setTimeout as sleep } from "node:timers/promises";
-import { promisify } from "node:util";
 import { type Brand, type Candidate, type SetIdentity, setKey } from "@studshelf/core";
 import { startMailCatcher } from "../../dev/stand-ins/mail-catcher";
 import { signUp } from "../../dev/testing/collector";
@@ -27,11 +25,6 @@ export interface Server {
 /** Users take turns, so that none reaches the route's rate limit. */
 const USERS = 4;
 const OTHER_ROUTE_AFTER_MS = 100;
-
-async function residentMegabytes(pid: number): Promise<number> {
-  const { stdout } = await promisify(execFile)("ps", ["-o", "rss=", "-p", String(pid)]);
-  return (Number(stdout) * 1024) / 1e6;
-}
 
 async function timed<Result>(work: () => Promise<Result>): Promise<[Result, ms: number]> {
   const start = performance.now();
@@ -61,7 +54,12 @@ export async function startServer(
         timed(() => user.api.identify({ form: { image: new Blob([image]) } })),
         sleep(OTHER_ROUTE_AFTER_MS).then(() => timed(() => bystander.api.brands())),
       ]);
-      return { first: items[0], ms, otherRouteMs, megabytes: await residentMegabytes(api.pid) };
+      return {
+        first: items[0],
+        ms,
+        otherRouteMs,
+        megabytes: (api.residentKilobytes() * 1024) / 1e6,
+      };
     },
     async setWithdrawn(set, withdrawn) {
       await scratch.sql(

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { searchWords } from "./text";
+import { searchWords, squeeze } from "./text";
 
 export const LEGO_ID = "lego";
 export const OTHER_BRAND_ID = "other";
@@ -26,13 +26,13 @@ export function brandSlug(name: string): string {
 
 /** Finds a brand by its id, name or an alias, whatever the case, spaces and hyphens. */
 export function brandFinder(brands: readonly Brand[]): (name: string) => Brand | undefined {
-  const squeeze = (name: string): string => searchWords(name.replace(/[®™]/g, "")).join("");
+  const keyOf = (name: string): string => squeeze(name.replace(/[®™]/g, ""));
   const byName = new Map(
     brands.flatMap((brand) =>
-      [brand.id, brand.name, ...brand.aliases].map((name) => [squeeze(name), brand] as const),
+      [brand.id, brand.name, ...brand.aliases].map((name) => [keyOf(name), brand] as const),
     ),
   );
-  return (name) => byName.get(squeeze(name));
+  return (name) => byName.get(keyOf(name));
 }
 
 /** Featured brands, then LEGO, then the rest by name, with "Other" last. */

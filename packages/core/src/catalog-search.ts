@@ -1,7 +1,7 @@
 import type { Brand } from "./brand";
 import type { CatalogFacts } from "./catalog-set";
 import { mainDigits } from "./set-number";
-import { searchWords } from "./text";
+import { searchWords, squeeze } from "./text";
 
 const MOST_QUERY_WORDS = 12;
 const LONGEST_WORD = 100;
@@ -14,7 +14,7 @@ const clipped = (word: string): string =>
   word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join("") : word;
 
 /** The words of `text` in one piece, so that "Tree House" equals "Treehouse". */
-export const joinedWords = (text: string): string => clipped(searchWords(text).join(""));
+export const joinedWords = (text: string): string => clipped(squeeze(text));
 
 /** The words of `text`, and each hyphenated one also in one piece: `x`, `wing`, `xwing`. */
 function wordsAndCompounds(text: string): string[] {

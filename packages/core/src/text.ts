@@ -32,3 +32,8 @@ export function fold(text: string): string {
 export function searchWords(text: string): string[] {
   return fold(text.replaceAll("´", "")).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 }
+
+/** The words of `text` in one piece: without case, accents, spaces and punctuation. */
+export function squeeze(text: string): string {
+  return searchWords(text).join("");
+}

@@ -1,9 +1,8 @@
 import {
   DEFAULT_CURRENCY,
   displayNameSchema,
-  Failure,
-  PROVIDER_NAMES,
   type ProviderLogin,
+  providerRefusal,
   type User,
 } from "@studshelf/core";
 import type { Parts } from "../parts";
@@ -16,10 +15,7 @@ export async function userOfProviderLogin(
   { stores: { accounts, providerAttempts }, providers }: Parts,
   { provider, idToken, secret, currency = DEFAULT_CURRENCY }: ProviderLogin,
 ): Promise<User> {
-  const refusal = new Failure(
-    "wrong_login",
-    `${PROVIDER_NAMES[provider]} did not sign you in. Try again.`,
-  );
+  const refusal = providerRefusal(provider);
   const person = await providers[provider]?.verify(idToken);
   const extras = person?.nonce === sha256(secret) && (await providerAttempts.finish(person.nonce));
   if (!person || !extras) throw refusal;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { Failure } from "../failure";
 import { currencySchema } from "../money";
 import { textSchema } from "../text";
 import { displayNameSchema, userSchema } from "./account";
@@ -10,6 +11,10 @@ export const PROVIDERS = ["apple", "google"] as const;
 export type Provider = (typeof PROVIDERS)[number];
 
 export const PROVIDER_NAMES: Record<Provider, string> = { apple: "Apple", google: "Google" };
+
+export function providerRefusal(provider: Provider): Failure {
+  return new Failure("wrong_login", `${PROVIDER_NAMES[provider]} did not sign you in. Try again.`);
+}
 
 /** The one link by which a provider's sign-in returns to the app. */
 export const SIGN_IN_RETURN_LINK = "studshelf://signed-in";

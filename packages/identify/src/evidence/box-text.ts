@@ -1,7 +1,7 @@
-import { type Brand, OTHER_BRAND_ID, searchWords } from "@studshelf/core";
+import { type Brand, OTHER_BRAND_ID, searchWords, squeeze } from "@studshelf/core";
 import type { Reading } from "../reading/reading";
 import { type PrintedNumbers, printedNumbers } from "./printed-numbers";
-import { editsToFind, squeeze } from "./spelling";
+import { editsToFind } from "./spelling";
 
 /** A reading, sorted into what it says about a set. */
 export interface BoxText extends PrintedNumbers {

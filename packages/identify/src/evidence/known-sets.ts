@@ -1,6 +1,6 @@
-import { LEGO_ID, mainDigits, searchWords } from "@studshelf/core";
+import { LEGO_ID, mainDigits, searchWords, squeeze } from "@studshelf/core";
 import type { SetFacts } from "../catalog-source";
-import { numberShape, squeeze } from "./spelling";
+import { numberShape } from "./spelling";
 
 /** A set's facts in the forms in which they are compared with a box. */
 export interface KnownSet {

@@ -1,6 +1,6 @@
-import { fold, mainDigits, searchWords } from "@studshelf/core";
+import { fold, mainDigits, searchWords, squeeze } from "@studshelf/core";
 import type { TextLine } from "../reading/reading";
-import { numberShape, squeeze } from "./spelling";
+import { numberShape } from "./spelling";
 
 /** Something on the box that may be a set number. */
 export interface PrintedNumber {

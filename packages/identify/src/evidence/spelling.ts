@@ -1,11 +1,6 @@
-import { searchWords } from "@studshelf/core";
+import { squeeze } from "@studshelf/core";
 
 const DIGIT_LOOKALIKES: Record<string, string> = { o: "0", i: "1", l: "1", s: "5", b: "8" };
-
-/** Only letters and digits: the reader often drops the spaces and hyphens between them. */
-export function squeeze(text: string): string {
-  return searchWords(text).join("");
-}
 
 /** The form in which set numbers compare: `M38-B1256` equals its misreading `M38-81256`. */
 export function numberShape(text: string): string {

@@ -1,9 +1,9 @@
-import { searchWords } from "@studshelf/core";
+import { squeeze } from "@studshelf/core";
 
 /** Text without case, accents, spaces and punctuation: "In-Progress." is `inprogress`. */
 export function keyword(text: string): string {
   const isAscii = /^[ -~]*$/.test(text);
-  return isAscii ? text.toLowerCase().replace(/[^a-z\d]/g, "") : searchWords(text).join("");
+  return isAscii ? text.toLowerCase().replace(/[^a-z\d]/g, "") : squeeze(text);
 }
 
 /** A group that matches any of the patterns, which are given with white space between them. */

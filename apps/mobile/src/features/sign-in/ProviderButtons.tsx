@@ -1,4 +1,4 @@
-import { Failure, PROVIDER_NAMES, type Provider } from "@studshelf/core";
+import { PROVIDER_NAMES, type Provider, providerRefusal } from "@studshelf/core";
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { parse } from "expo-linking";
 import type { ReactNode } from "react";
@@ -19,11 +19,7 @@ export function ProviderButtons(): ReactNode {
     const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret);
     const link = await openSignIn(`${apiUrl}/auth/${provider}/start?nonce=${nonce}`);
     const { idToken, failed } = (link && parse(link).queryParams) || {};
-    if (failed)
-      throw new Failure(
-        "wrong_login",
-        `${PROVIDER_NAMES[provider]} did not sign you in. Try again.`,
-      );
+    if (failed) throw providerRefusal(provider);
     if (typeof idToken !== "string") return;
     await begin(
       await api.signIn({ body: { provider, idToken, secret, currency: deviceCurrency() } }),
