@@ -60,6 +60,21 @@ test("Identify sends the viewfinder's photo, shrunk", async () => {
   expect(screen.getByText("90%")).toBeVisible();
 });
 
+test.each([
+  ["ERR_CAMERA_NOT_READY", "90%"],
+  ["ERR_CAMERA_OUTPUT_NOT_READY", "90%"],
+  ["ERR_CAMERA_IMAGE_CAPTURE", "That didn't work. Please try again."],
+])("a shot that first meets %s ends in %s", async (code, shown) => {
+  allow({ camera: true });
+  CameraView.prototype.takePictureAsync = jest
+    .fn(async () => photoOf("3000x4000"))
+    .mockRejectedValueOnce({ code });
+  await openApp("/add?mode=identify");
+  fireEvent(screen.UNSAFE_getByType(CameraView), "cameraReady");
+  await press("Take photo");
+  expect(screen.getByText(shown)).toBeOnTheScreen();
+});
+
 test("Identify with a denied camera works from the library", async () => {
   allow({ camera: false, library: true });
   await openApp("/add?mode=identify");

@@ -70,7 +70,7 @@ export function createIdentifier(
     async identify(image) {
       await checkImage(image);
       if (queue.size >= capacity) {
-        const message = "Identify is busy. Try again in a moment";
+        const message = "Identify is busy. Try again in a moment.";
         throw new Failure("unavailable", message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
       }
       const answer = Promise.allSettled(queue).then(() => examine(image));

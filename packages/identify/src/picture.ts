@@ -11,7 +11,7 @@ export interface Picture {
 const PHOTO_FORMATS = ["jpeg", "png", "webp"];
 
 function refuseAsNoImage(): never {
-  throw new Failure("not_an_image", "Send a JPEG, PNG or WebP photo");
+  throw new Failure("not_an_image", "Send a JPEG, PNG or WebP photo.");
 }
 
 /** Reads only the header, so that a refusal is quick whatever the file claims to hold. */
@@ -22,7 +22,7 @@ export async function checkImage(image: Uint8Array): Promise<void> {
     .catch(refuseAsNoImage);
   if (!PHOTO_FORMATS.includes(format)) refuseAsNoImage();
   if (Math.max(width, height) > LIMITS.photoSide) {
-    throw new Failure("too_large", `Send a photo of at most ${LIMITS.photoSide} px a side`);
+    throw new Failure("too_large", `Send a photo of at most ${LIMITS.photoSide} px a side.`);
   }
 }
 

@@ -9,6 +9,7 @@ import { OfflineNotice } from "@/components/Notice";
 import { Column } from "@/components/Screen";
 import { Txt } from "@/components/Txt";
 import { useOnline, useServices } from "@/device/services";
+import { messageOf } from "@/format";
 import { useStillHere } from "@/hooks/use-still-here";
 import type { FormOpener } from "../entry-form/opening";
 import { Photo } from "../photos/Photo";
@@ -41,20 +42,21 @@ export function IdentifyMode({ open, onGiveUp }: Props): ReactElement {
   const { photoFiles } = useServices();
   const [attempt, setAttempt] = useState<{ uri: string; candidates?: Candidate[] }>();
 
+  function giveUp(why: string): void {
+    setAttempt(undefined);
+    if (stillHere()) onGiveUp(`${why} You can look the set up by its number.`);
+  }
+
   async function identify(uri: string): Promise<void> {
     setAttempt({ uri });
-    const reply = await photoFiles
-      .asUpload(uri)
-      .then((image) => api.identify({ form: { image } }))
-      .catch(() => undefined);
-    const candidates = reply?.items;
-    if (candidates?.some(({ confidence }) => confidence >= CONFIDENT_SCORE))
-      return setAttempt({ uri, candidates });
-    setAttempt(undefined);
-    const why = reply
-      ? "The photo fits no set in the catalog."
-      : "The server didn't answer in time.";
-    if (stillHere()) onGiveUp(`${why} Look the set up by its number instead.`);
+    try {
+      const { items } = await api.identify({ form: { image: await photoFiles.asUpload(uri) } });
+      const isConfident = items.some(({ confidence }) => confidence >= CONFIDENT_SCORE);
+      if (isConfident) setAttempt({ uri, candidates: items });
+      else giveUp("The photo fits no set in the catalog.");
+    } catch (error) {
+      giveUp(messageOf(error));
+    }
   }
 
   if (!attempt) {

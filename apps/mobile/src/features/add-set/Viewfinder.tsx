@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Blank } from "@/components/Blank";
 import { Button } from "@/components/Button";
 import { Txt } from "@/components/Txt";
-import { shrinkPhoto } from "@/device/photo-picker";
+import { takePhoto } from "@/device/shutter";
 import { usePhotoChoice } from "../photos/use-photo-choice";
 
 export function Viewfinder({ onPhoto }: { onPhoto(uri: string): void }): ReactElement {
@@ -18,8 +18,7 @@ export function Viewfinder({ onPhoto }: { onPhoto(uri: string): void }): ReactEl
   const height = useWindowDimensions().height * 0.42;
 
   async function take(): Promise<void> {
-    const taken = await camera.current?.takePictureAsync();
-    if (taken) onPhoto((await shrinkPhoto(taken.uri)).uri);
+    if (camera.current) onPhoto((await takePhoto(camera.current)).uri);
   }
 
   async function choose(): Promise<void> {
