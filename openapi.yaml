@@ -2302,6 +2302,29 @@ paths:
                   - items
         default:
           $ref: "#/components/responses/Error"
+  /identify/prepare:
+    post:
+      operationId: prepareIdentify
+      summary: Says that a photo is about to come, so that the server loads what it
+        needs
+      security:
+        - session: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  ok:
+                    type: boolean
+                    enum:
+                      - true
+                required:
+                  - ok
+        default:
+          $ref: "#/components/responses/Error"
   /imports/rebrickable/lists:
     post:
       operationId: rebrickableLists

@@ -52,6 +52,7 @@ test("Identify sends the viewfinder's photo, shrunk", async () => {
   allow({ camera: true });
   CameraView.prototype.takePictureAsync = async () => photoOf("3000x4000");
   const { server } = await openApp("/add?mode=identify");
+  expect(server.received("prepareIdentify")).toHaveLength(1);
   fireEvent(screen.UNSAFE_getByType(CameraView), "cameraReady");
   await press("Take photo");
 

@@ -12,6 +12,8 @@ import type * as Reader from "./workers/reader";
 export interface Identifier {
   /** Up to three sets, the likeliest first. Refuses with a `Failure`. */
   identify(image: Uint8Array): Promise<Identification[]>;
+  /** Loads the models and the catalog, which the first picture would otherwise wait for. */
+  prepare(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -24,8 +26,9 @@ interface IdentifierOptions {
 const DEFAULT_CAPACITY = 6;
 const RETRY_AFTER_SECONDS = 5;
 const ONE_THREAD = { minThreads: 1, maxThreads: 1 };
+const BLANK: Picture = { width: 1, height: 1, pixels: new Uint8Array(3) };
 
-/** Starts no thread and loads no model until the first picture comes. */
+/** Starts no thread and loads no model until it is first used. */
 export function createIdentifier(
   source: CatalogSource,
   { capacity = DEFAULT_CAPACITY }: IdentifierOptions = {},
@@ -55,8 +58,7 @@ export function createIdentifier(
     return { sight, fits: await follow(sight, leads) };
   }
 
-  async function examine(image: Uint8Array): Promise<Identification[]> {
-    const picture = await decodeImage(image);
+  async function examine(picture: Picture): Promise<Identification[]> {
     const [reading, { sight, fits }, brands] = await Promise.all([
       reader.run("read", picture),
       matchPhotos(picture),
@@ -66,6 +68,12 @@ export function createIdentifier(
     return matcher.run("judge", { reading, brands, sight, fits: [...fits, ...fitsByText] });
   }
 
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = Promise.allSettled(queue).then(work);
+    queue.add(result);
+    return result.finally(() => queue.delete(result));
+  }
+
   return {
     async identify(image) {
       await checkImage(image);
@@ -73,9 +81,10 @@ export function createIdentifier(
         const message = "Identify is busy. Try again in a moment.";
         throw new Failure("unavailable", message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
       }
-      const answer = Promise.allSettled(queue).then(() => examine(image));
-      queue.add(answer);
-      return answer.finally(() => queue.delete(answer));
+      return inTurn(async () => examine(await decodeImage(image)));
+    },
+    async prepare() {
+      if (!queue.size) await inTurn(() => examine(BLANK));
     },
     async close() {
       await Promise.allSettled(queue);

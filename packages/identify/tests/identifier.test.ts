@@ -24,6 +24,13 @@ test.each([
   expect(threads).toEqual([]);
 });
 
+test("once prepared, it asks only for what changed in the catalog", async () => {
+  await identifier.prepare();
+  const asked = vi.spyOn(catalog, "changedSince");
+  expect(await confidentIds(boxOf(crane))).toEqual([crane.id]);
+  expect(asked.mock.calls).toEqual([[String(log.length)]]);
+});
+
 test.each([
   [1, 1],
   [1024, 1],

@@ -1,4 +1,4 @@
-import type { identifyContract } from "@studshelf/core";
+import { DONE, type identifyContract } from "@studshelf/core";
 import type { Handlers } from "../http/handlers";
 import type { Parts } from "../parts";
 
@@ -18,6 +18,12 @@ export function identifyRoutes({
           return set ? { ...set, ...match } : [];
         }),
       };
+    },
+
+    async prepareIdentify({ user }) {
+      await throttle.spend("identify", user.id);
+      await identifier.prepare();
+      return DONE;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { KNOWN_BRANDS } from "@studshelf/core";
+import { DONE, KNOWN_BRANDS } from "@studshelf/core";
 import { badge, catalogSet, owned, session, submission, user, wishes } from "./account";
 
 const listOf =
@@ -29,6 +29,7 @@ export const replies = {
   identify: listOf({ ...catalogSet, catalogSetId: catalogSet.id, confidence: 0.9 }),
   lookUpSet: () => catalogSet,
   pendingSubmissions: listOf(submission),
+  prepareIdentify: () => DONE,
   profile: () => ({
     ...user,
     badges: [badge],

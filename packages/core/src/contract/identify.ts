@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { catalogSetSchema } from "../catalog-set";
 import { LIMITS } from "../limits";
-import { listOf, type Routes, uploadSchema } from "./route";
+import { doneSchema, listOf, type Routes, uploadSchema } from "./route";
 
 /** Below this score the app says "No confident match". */
 export const CONFIDENT_SCORE = 0.4;
@@ -21,5 +21,12 @@ export const identifyContract = {
     form: z.object({ image: uploadSchema }),
     maxBytes: LIMITS.photoBytes,
     reply: listOf(candidateSchema),
+  },
+  prepareIdentify: {
+    method: "post",
+    path: "/identify/prepare",
+    summary: "Says that a photo is about to come, so that the server loads what it needs",
+    access: "user",
+    reply: doneSchema,
   },
 } as const satisfies Routes;

@@ -2,6 +2,9 @@ import { LEGO_ID, mainDigits, searchWords, squeeze } from "@studshelf/core";
 import type { SetFacts } from "../catalog-source";
 import { numberShape } from "./spelling";
 
+/** From this length on, a number still tells its set when it is misread by a character or two. */
+export const LONG_NUMBER = 8;
+
 /** A set's facts in the forms in which they are compared with a box. */
 export interface KnownSet {
   id: string;
@@ -31,35 +34,64 @@ function prepare({ id, brandId, setNumber, name, theme, pieces, ean }: SetFacts)
   };
 }
 
+type Register = Map<string, KnownSet[]>;
+
+/** The catalog's sets, filed under what a box may bear. */
 export class KnownSets {
-  private readonly sets = new Map<string, KnownSet>();
-  private readonly namesWithWord = new Map<string, number>();
+  private readonly byId = new Map<string, KnownSet>();
+  private readonly byWord: Register = new Map();
+  private readonly byCode: Register = new Map();
+  private readonly byLongNumber: Register = new Map();
 
   put(facts: SetFacts): void {
     this.remove(facts.id);
     const set = prepare(facts);
-    this.sets.set(set.id, set);
-    this.countWords(set, 1);
+    this.byId.set(set.id, set);
+    for (const [register, key] of this.placesOf(set)) {
+      if (!register.get(key)?.push(set)) register.set(key, [set]);
+    }
   }
 
   remove(id: string): void {
-    const set = this.sets.get(id);
-    if (set) this.countWords(set, -1);
-    this.sets.delete(id);
+    const set = this.byId.get(id);
+    if (!set) return;
+    this.byId.delete(id);
+    for (const [register, key] of this.placesOf(set)) {
+      const filed = register.get(key);
+      filed?.splice(filed.indexOf(set), 1);
+    }
   }
 
-  all(): KnownSet[] {
-    return [...this.sets.values()];
+  withIds(ids: Iterable<string>): KnownSet[] {
+    return [...ids].flatMap((id) => this.byId.get(id) ?? []);
+  }
+
+  /** A code is a set's number, its main digits or its barcode. */
+  withCodes(codes: string[]): KnownSet[] {
+    return codes.flatMap((code) => this.byCode.get(code) ?? []);
+  }
+
+  withNameWord(isWanted: (word: string) => boolean): KnownSet[] {
+    return filedUnder(this.byWord, isWanted);
+  }
+
+  withLongNumber(isWanted: (number: string) => boolean): KnownSet[] {
+    return filedUnder(this.byLongNumber, isWanted);
   }
 
   /** 1 for a word in a single set's name, and towards 0 for a word in many. */
   rarity(word: string): number {
-    return 1 / (1 + Math.log10(this.namesWithWord.get(word) || 1));
+    return 1 / (1 + Math.log10(this.byWord.get(word)?.length || 1));
   }
 
-  private countWords({ nameWords }: KnownSet, change: 1 | -1): void {
-    for (const word of nameWords) {
-      this.namesWithWord.set(word, (this.namesWithWord.get(word) ?? 0) + change);
-    }
+  private *placesOf(set: KnownSet): Iterable<[Register, key: string]> {
+    const { nameWords, number, digits, barcode } = set;
+    for (const word of nameWords) yield [this.byWord, word];
+    for (const code of new Set([number, digits, barcode])) if (code) yield [this.byCode, `${code}`];
+    if (number.length >= LONG_NUMBER) yield [this.byLongNumber, number];
   }
+}
+
+function filedUnder(register: Register, isWanted: (key: string) => boolean): KnownSet[] {
+  return [...register.keys()].filter(isWanted).flatMap((key) => register.get(key) ?? []);
 }

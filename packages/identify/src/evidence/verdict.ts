@@ -2,7 +2,7 @@ import type { PhotoMatch } from "../photos/compare";
 import type { BoxText } from "./box-text";
 import type { KnownSet, KnownSets } from "./known-sets";
 import { weighPhoto } from "./weigh-photo";
-import { bearsAnotherNumber, isMentioned, weighText } from "./weigh-text";
+import { bearsAnotherNumber, mentionedSets, weighText } from "./weigh-text";
 
 export interface Identification {
   catalogSetId: string;
@@ -20,20 +20,15 @@ const PRIOR = -6;
 const PHOTO_AGAINST_NUMBER = 6.5;
 const MAX_CANDIDATES = 3;
 const MIN_CONFIDENCE = 0.01;
-/**
- * Two sets that fit a picture equally well leave neither confident, unless they share their number:
- * then the box was read right, and the user is to pick the brand.
- */
-const RIVALRY_OF_OTHER_NUMBERS = 3;
+/** Two sets of different numbers that fit a picture equally well leave neither confident. */
+const RIVALRY = 3;
 
-function confidenceIn(suspect: Suspect, suspects: readonly Suspect[]): number {
-  const rivals = suspects
-    .filter((other) => other !== suspect)
-    .map(
-      ({ set, odds }) => odds * (set.number === suspect.set.number ? 1 : RIVALRY_OF_OTHER_NUMBERS),
-    );
-  const chance = suspect.odds / (1 + suspect.odds + Math.max(0, ...rivals));
-  return Math.floor(chance * 100) / 100;
+function confidenceIn({ set, odds }: Suspect, suspects: readonly Suspect[]): number {
+  const rival = suspects.find((other) => other.set.number !== set.number);
+  // Sets of one number cast no doubt on the reading. They leave the user to pick the brand.
+  const namesake = suspects.find((other) => other.set.number === set.number && other.set !== set);
+  const against = Math.max(1 + RIVALRY * (rival?.odds ?? 0), namesake?.odds ?? 0);
+  return Math.floor((100 * odds) / (odds + against)) / 100;
 }
 
 function oddsOf(set: KnownSet, box: BoxText, catalog: KnownSets, match?: PhotoMatch): number {
@@ -48,9 +43,7 @@ export function rankSuspects(
   box: BoxText,
   matches: ReadonlyMap<string, PhotoMatch>,
 ): Suspect[] {
-  return catalog
-    .all()
-    .filter((set) => matches.has(set.id) || isMentioned(set, box, catalog))
+  return [...new Set([...mentionedSets(box, catalog), ...catalog.withIds(matches.keys())])]
     .map((set) => ({ set, odds: oddsOf(set, box, catalog, matches.get(set.id)) }))
     .sort((a, b) => b.odds - a.odds);
 }

@@ -1,6 +1,6 @@
 import { sumOf } from "../sum";
 import type { BoxText } from "./box-text";
-import type { KnownSet, KnownSets } from "./known-sets";
+import { type KnownSet, type KnownSets, LONG_NUMBER } from "./known-sets";
 import type { PrintedNumber } from "./printed-numbers";
 import { editsToFind } from "./spelling";
 
@@ -27,7 +27,6 @@ const WEIGHT = {
   looksLikeBox: 1.2,
 } as const;
 
-const LONG_NUMBER = 8;
 const MIN_LENGTH_OF_NEAR_NUMBER = 5;
 const MAX_CERTAINTY_OF_MISREADING = 0.94;
 /** A number this much taller than the headline shows it to be small print, like a postcode. */
@@ -51,7 +50,7 @@ function weighExactNumber({ number, digits, pieces }: KnownSet, { numbers }: Box
   );
 }
 
-function weighMisreadNumber({ number }: KnownSet, { numbers, headline }: BoxText): number {
+function weighMisreadNumber(number: string, { numbers, headline }: BoxText): number {
   // A series is numbered in a row, so one off a number that was read clearly is another set.
   if (headline || number.length < MIN_LENGTH_OF_NEAR_NUMBER) return 0;
   let edits = number.length;
@@ -65,10 +64,9 @@ function weighMisreadNumber({ number }: KnownSet, { numbers, headline }: BoxText
 }
 
 function weighName({ nameWords }: KnownSet, box: BoxText, catalog: KnownSets): number {
-  const rarityOf = (words: string[]): number => sumOf(words, (word) => catalog.rarity(word));
-  const found = rarityOf(nameWords.filter(box.hasWord));
+  const found = sumOf(nameWords, (word) => (box.hasWord(word) ? catalog.rarity(word) : 0));
   if (!found) return 0;
-  const share = found / rarityOf(nameWords);
+  const share = found / sumOf(nameWords, (word) => catalog.rarity(word));
   return Math.min(WEIGHT.wholeName, found * WEIGHT.perRareNameWord) * share;
 }
 
@@ -78,7 +76,7 @@ export function bearsAnotherNumber(set: KnownSet, box: BoxText): boolean {
   if (!other || set.number.includes(other.shape)) return false;
   if ([set.digits, set.pieces, ...set.nameWords].includes(other.digits)) return false;
   if (other === box.shortHeadline)
-    return !weighExactNumber(set, box) && !weighMisreadNumber(set, box);
+    return !weighExactNumber(set, box) && !weighMisreadNumber(set.number, box);
   return other.line.height * MIN_LEAD_IN_HEIGHT > (box.numbers.get(set.number)?.line.height ?? 0);
 }
 
@@ -95,14 +93,18 @@ function weighPieces({ pieces, number }: KnownSet, { pieceCounts, numbers }: Box
   return pieceCounts.length ? WEIGHT.otherPieces : 0;
 }
 
-/** A quick test, run on every set: whether the box gives any reason to think of this one. */
-export function isMentioned(set: KnownSet, box: BoxText, catalog: KnownSets): boolean {
-  return (
-    hasBarcode(set, box) ||
-    weighExactNumber(set, box) > 0 ||
-    weighName(set, box, catalog) > 1 ||
-    (set.number.length >= LONG_NUMBER && weighMisreadNumber(set, box) > 0)
+/** The sets that the box gives any reason to think of, some more than once. */
+export function mentionedSets(box: BoxText, catalog: KnownSets): KnownSet[] {
+  // A number may be read with the piece count run on.
+  const beginnings = [...box.numbers.keys()].flatMap((shape) =>
+    Array.from(shape, (_, last) => shape.slice(0, last + 1)),
   );
+  return [
+    ...catalog.withCodes([...box.barcodes].map(String)),
+    ...catalog.withCodes(beginnings).filter((set) => weighExactNumber(set, box) > 0),
+    ...catalog.withNameWord(box.hasWord).filter((set) => weighName(set, box, catalog) > 1),
+    ...catalog.withLongNumber((number) => weighMisreadNumber(number, box) > 0),
+  ];
 }
 
 function hasBarcode({ barcode }: KnownSet, { barcodes }: BoxText): boolean {
@@ -113,7 +115,7 @@ export function weighText(set: KnownSet, box: BoxText, catalog: KnownSets): numb
   const exactNumber = weighExactNumber(set, box);
   return (
     (hasBarcode(set, box) ? WEIGHT.barcode : 0) +
-    Math.max(exactNumber, weighMisreadNumber(set, box)) +
+    Math.max(exactNumber, weighMisreadNumber(set.number, box)) +
     (exactNumber && box.looksLikeBox ? WEIGHT.looksLikeBox : 0) +
     (bearsAnotherNumber(set, box) ? WEIGHT.anotherHeadline : 0) +
     weighName(set, box, catalog) +

@@ -1,20 +1,23 @@
+import { readFile } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import { InferenceSession, Tensor } from "onnxruntime-node";
 import { cv, type Mat, withMats } from "../opencv";
 import { pointIn, type Region } from "./region";
+import { streamline } from "./streamline";
 
 type Network = (input: Tensor) => Promise<Float32Array>;
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  intraOpNumThreads: 2,
+  // One core is left for comparing the photos.
+  intraOpNumThreads: availableParallelism() > 2 ? 2 : 1,
+  extra: { session: { intra_op: { allow_spinning: "0" } } },
   // Every picture has another size, so a memory plan for one only holds on to memory.
   enableMemPattern: false,
-  // A spinning thread would take the core on which the photos are compared.
-  extra: { session: { intra_op: { allow_spinning: "0" } } },
 };
 
 /** Loads an ONNX model that has one input and one output. */
 export async function loadNetwork(path: string): Promise<Network> {
-  const session = await InferenceSession.create(path, SESSION_OPTIONS);
+  const session = await InferenceSession.create(streamline(await readFile(path)), SESSION_OPTIONS);
   return async (input) => {
     const feeds = Object.fromEntries(session.inputNames.map((name) => [name, input]));
     const [output] = Object.values(await session.run(feeds));

@@ -1,6 +1,6 @@
 import { type Candidate, CONFIDENT_SCORE } from "@studshelf/core";
 import { corner, palette } from "@studshelf/design";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Heading } from "@/components/Heading";
@@ -41,6 +41,11 @@ export function IdentifyMode({ open, onGiveUp }: Props): ReactElement {
   const stillHere = useStillHere();
   const { photoFiles } = useServices();
   const [attempt, setAttempt] = useState<{ uri: string; candidates?: Candidate[] }>();
+
+  // The server loads its models while the user aims. If that fails, the photo's reply says why.
+  useEffect(() => {
+    if (online) api.prepareIdentify().catch(() => {});
+  }, [api, online]);
 
   function giveUp(why: string): void {
     setAttempt(undefined);
