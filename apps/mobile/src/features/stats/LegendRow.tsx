@@ -4,15 +4,15 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { layout } from "@/components/layout";
 import { Txt } from "@/components/Txt";
 
-export interface LegendItem {
+interface Props {
   label: string;
   figure: string;
-  color: string;
+  color?: string;
   onPress(): void;
 }
 
 /** A chart's text equivalent, and the way from it into Collection. */
-export function LegendRow({ label, figure, color, onPress }: LegendItem): ReactElement {
+export function LegendRow({ label, figure, color, onPress }: Props): ReactElement {
   return (
     <Pressable
       role="button"
@@ -20,7 +20,7 @@ export function LegendRow({ label, figure, color, onPress }: LegendItem): ReactE
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && layout.pressed]}
     >
-      <View style={[styles.dot, { backgroundColor: color }]} />
+      {color && <View style={[styles.dot, { backgroundColor: color }]} />}
       <Txt kind="note" numberOfLines={2} maxFontSizeMultiplier={1.4} style={layout.fill}>
         {label}
       </Txt>

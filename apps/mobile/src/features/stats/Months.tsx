@@ -48,7 +48,7 @@ export function Months({ stats }: { stats: Stats }): ReactElement {
     <Card>
       <Segments label="By month" options={MEASURES} value={measure} onChange={setMeasure} />
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && <Bars bars={bars} width={width} />}
+        {width > 0 && <Bars bars={bars} width={width} height={106} />}
       </View>
       <View style={layout.row}>
         <RoundButton
