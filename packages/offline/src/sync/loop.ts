@@ -3,6 +3,8 @@ import type { Shelf } from "../shelf";
 import { createSignal } from "../signal";
 import type { SyncScope } from "./round";
 
+/** An edit is drawn first, and sent after this long. */
+const DRAWING_MS = 50;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 const SMALLEST_BATCH = 25;
@@ -82,7 +84,7 @@ export function createSyncLoop(shelf: Pick<Shelf, "sync" | "onEdit">): SyncLoop 
     subscribe: changed.subscribe,
     start() {
       stopped = false;
-      const stopListening = shelf.onEdit(() => request("edits"));
+      const stopListening = shelf.onEdit(() => setTimeout(request, DRAWING_MS, "edits"));
       return () => {
         stopped = true;
         clearTimeout(retry);
