@@ -38,6 +38,7 @@ test("a camera picture of no set falls back to the number lookup", async ({ newP
   await phone.tap("Identify from a photo", "Take photo");
   await phone.sees("No confident match");
   await expect(phone.button("Look up")).toBeVisible();
+  await phone.inspect("no-match");
 });
 
 test("with the library denied too, Settings is offered", async ({ newPhone, user }) => {

@@ -1,12 +1,15 @@
+import { readFile } from "node:fs/promises";
 import { addSampleAccounts } from "../dev/samples/accounts";
 import { addSampleCatalog, daysFromNow } from "../dev/samples/catalog";
 import { TEST_LOGINS, TEST_PASSWORD } from "../dev/samples/logins";
+import { REBRICKABLE_LOGIN } from "../dev/stand-ins/rebrickable";
 import { addSets, addWishes } from "../dev/testing/entries";
 import type { Phone } from "./support/phone";
 import { expect, test } from "./support/test";
 
 const LONG_NAME =
   "The Extraordinarily Large Ocean-Going Research Vessel with Helicopter and Submarine";
+const HOME_MADE_SHEET = new URL("../dev/samples/home-made.csv", import.meta.url);
 const TABS = ["Collection", "Backlog", "Wishlist", "Stats", "Community"];
 
 async function visit(phone: Phone, name: string, ...taps: (string | RegExp)[]) {
@@ -135,6 +138,43 @@ for (const viewport of [
         await visit(phone, row.toLowerCase().replace(" ", "-"), row);
         await phone.tap("Back");
       }
+    });
+
+    test("importing", async ({ phone }) => {
+      const { apiKey, userToken } = REBRICKABLE_LOGIN;
+      await visit(phone, "rebrickable", "Import", "From Rebrickable");
+      await phone.choose("User token");
+      await phone.fill({ "API key": apiKey, "User token": userToken });
+      await phone.tap("Find my lists");
+      await phone.sees("Your lists");
+      await phone.inspect("rebrickable-lists");
+      await phone.tap("Back", "Back");
+      await phone.upload("Choose a file", "home-made.csv", await readFile(HOME_MADE_SHEET));
+      await phone.sees("Columns");
+      await phone.inspect("import-columns");
+      await phone.tap("Preview");
+      await phone.choose("4 March 2025");
+      await phone.inspect("import-preview");
+      await phone.tap("Import 4 rows");
+      await phone.sees("4 added, 0 skipped");
+      await phone.inspect("import-result");
+    });
+
+    test("a failed read offers a retry, and keeps the queue", async ({ phone }) => {
+      await phone.toggleConnection();
+      await phone.tap("Add");
+      await phone.enterByHand("COBI", { "Set number": "1" });
+      await phone.tap("Save");
+      await expect(phone.row("Set 1")).toBeVisible();
+      await phone.page.addInitScript(
+        "window.read = IDBObjectStore.prototype.get; IDBObjectStore.prototype.get = null",
+      );
+      await phone.open();
+      await phone.sees("Something came loose");
+      await phone.inspect("crash");
+      await phone.page.evaluate("void (IDBObjectStore.prototype.get = read)");
+      await phone.tap("Try again");
+      await expect(phone.button("Offline · 1 edit waiting")).toBeVisible();
     });
 
     test("community and curation", async ({ newPhone }) => {

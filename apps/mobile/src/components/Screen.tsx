@@ -67,6 +67,7 @@ export function Screen({
         <RoundButton label="Back" icon="chevron-back" onPress={onBack} />
         <Txt
           role="heading"
+          aria-level={1}
           kind="heading"
           center
           numberOfLines={2}

@@ -28,6 +28,7 @@ const Header = memo(function Header({ title }: { title?: string }): ReactElement
     <View style={styles.header}>
       <Txt
         role="heading"
+        aria-level={1}
         kind={title ? "title" : "wordmark"}
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
