@@ -7,6 +7,8 @@ import { freePort } from "./scratch";
 
 type Env = Record<string, string>;
 
+const MEGABYTES_PER_KIB = 1024 / 1e6;
+
 const cwd = fileURLToPath(new URL("../..", import.meta.url));
 
 function spawnEntry(
@@ -35,7 +37,7 @@ export async function runAdmin(
 
 export interface ApiProcess {
   url: string;
-  residentKilobytes(): number;
+  residentMegabytes(): number;
   /** Resolves with the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -57,7 +59,8 @@ export async function spawnApi(env: Env): Promise<ApiProcess> {
   }
   return {
     url,
-    residentKilobytes: () => Number(execFileSync("ps", ["-o", "rss=", "-p", String(child.pid)])),
+    residentMegabytes: () =>
+      Number(execFileSync("ps", ["-o", "rss=", "-p", String(child.pid)])) * MEGABYTES_PER_KIB,
     async stop(signal) {
       child.kill(signal);
       return (await exited)[0];

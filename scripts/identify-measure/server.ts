@@ -4,6 +4,7 @@ import { startMailCatcher } from "../../dev/stand-ins/mail-catcher";
 import { signUp } from "../../dev/testing/collector";
 import { runAdmin, spawnApi } from "../../dev/testing/processes";
 import { freePort, type Scratch } from "../../dev/testing/scratch";
+import { timed } from "../measure";
 
 export interface Answer {
   first: Candidate | undefined;
@@ -26,11 +27,6 @@ export interface Server {
 const USERS = 4;
 const OTHER_ROUTE_AFTER_MS = 100;
 
-async function timed<Result>(work: () => Promise<Result>): Promise<[Result, ms: number]> {
-  const start = performance.now();
-  return [await work(), performance.now() - start];
-}
-
 export async function startServer(
   scratch: Scratch,
   catalog: string,
@@ -50,16 +46,13 @@ export async function startServer(
     brands: (await bystander.api.brands()).items,
     async identify(image) {
       const user = users[sent++ % USERS] ?? bystander;
-      const [[{ items }, ms], [, otherRouteMs]] = await Promise.all([
-        timed(() => user.api.identify({ form: { image: new Blob([image]) } })),
+      const reply = user.api.identify({ form: { image: new Blob([image]) } });
+      const [ms, otherRouteMs] = await Promise.all([
+        timed(() => reply),
         sleep(OTHER_ROUTE_AFTER_MS).then(() => timed(() => bystander.api.brands())),
       ]);
-      return {
-        first: items[0],
-        ms,
-        otherRouteMs,
-        megabytes: (api.residentKilobytes() * 1024) / 1e6,
-      };
+      const [first] = (await reply).items;
+      return { first, ms, otherRouteMs, megabytes: api.residentMegabytes() };
     },
     async setWithdrawn(set, withdrawn) {
       await scratch.sql(

@@ -1,5 +1,6 @@
 import { basename } from "node:path";
 import { CONFIDENT_SCORE, setKey } from "@studshelf/core";
+import { count, markdown, median, ms, p95 } from "../measure";
 import type { Answer } from "./server";
 import { LEFT_OUT_ROW, ROWS, type Trial } from "./trials";
 
@@ -23,15 +24,6 @@ function share(part: unknown[], whole: unknown[]): string {
   return `${part.length} (${((100 * part.length) / (whole.length || 1)).toFixed(1)}%)`;
 }
 
-function percentile(values: number[], rank: number): number {
-  const sorted = values.toSorted((a, b) => a - b);
-  return Math.round(sorted[Math.ceil((rank / 100) * sorted.length) - 1] ?? 0);
-}
-
-function markdown(head: string[], rows: (string | number)[][]): string {
-  return [head, head.map(() => "---"), ...rows].map((row) => `| ${row.join(" | ")} |`).join("\n");
-}
-
 export function accuracyTable(outcomes: Outcome[]): string {
   const names = [...new Set(outcomes.map(({ row }) => row))];
   const rows = [...Object.values(ROWS), LEFT_OUT_ROW]
@@ -41,12 +33,12 @@ export function accuracyTable(outcomes: Outcome[]): string {
       const right = all.filter(isRight);
       const wrong = all.filter((outcome) => !isRight(outcome));
       const counted = [right, right.filter(isConfident), wrong.filter(isConfident)];
-      return [name, all.length, ...counted.map((part) => share(part, all))];
+      return [name, count(all.length), ...counted.map((part) => share(part, all))];
     });
-  return markdown(
+  return markdown([
     ["Pictures", "Count", "First", "First and confident", "Wrong and confident"],
-    rows,
-  );
+    ...rows,
+  ]);
 }
 
 export function calibration(outcomes: Outcome[]): string {
@@ -59,24 +51,21 @@ export function mistakes(outcomes: Outcome[]): string {
   const rows = outcomes
     .filter((outcome) => isConfident(outcome) && !isRight(outcome))
     .flatMap(({ path, row, first }) =>
-      first ? [[basename(path), row, setKey(first), first.confidence]] : [],
+      first ? [[basename(path), row, setKey(first), String(first.confidence)]] : [],
     );
-  return markdown(["Wrong and confident", "Among", "Taken for", "Confidence"], rows);
+  return markdown([["Wrong and confident", "Among", "Taken for", "Confidence"], ...rows]);
 }
 
 export function speedTable(runs: Run[]): string {
   const rows = runs.map(({ photos, answers }) => {
-    const [cold = 0, ...warm] = answers.map(({ ms }) => ms);
-    const otherRoute = percentile(
-      answers.map(({ otherRouteMs }) => otherRouteMs),
-      95,
-    );
-    const memory = Math.round(Math.max(...answers.map(({ megabytes }) => megabytes)));
-    const times = [Math.round(cold), percentile(warm, 50), percentile(warm, 95), otherRoute];
-    return [photos, answers.length, ...times.map((ms) => `${ms} ms`), `${memory} MB`];
+    const [cold = 0, ...warm] = answers.map((answer) => answer.ms);
+    const otherRoute = p95(answers.map(({ otherRouteMs }) => otherRouteMs));
+    const memory = Math.max(...answers.map(({ megabytes }) => megabytes));
+    const times = [ms(cold), median(warm), p95(warm), otherRoute];
+    return [count(photos), count(answers.length), ...times, `${count(memory)} MB`];
   });
-  return markdown(
+  return markdown([
     ["Catalog photos", "Requests", "First request", "p50", "p95", "Another route, p95", "Memory"],
-    rows,
-  );
+    ...rows,
+  ]);
 }

@@ -29,7 +29,13 @@ export function SignInScreen(): ReactElement {
       <Column contentContainerStyle={styles.column}>
         <View style={styles.brand}>
           <Mark size={96} />
-          <Txt role="heading" kind="wordmark" maxFontSizeMultiplier={1.3} style={styles.wordmark}>
+          <Txt
+            role="heading"
+            aria-level={1}
+            kind="wordmark"
+            maxFontSizeMultiplier={1.3}
+            style={styles.wordmark}
+          >
             Studshelf
           </Txt>
           <Txt tone="secondary" center>

@@ -1,12 +1,8 @@
 export type Table = string[][];
 
-export const SIZES = [50, 5000, 20_000] as const;
-
 export const count = (value: number): string => Math.round(value).toLocaleString("en");
 
 export const ms = (time: number): string => `${time < 10 ? time.toFixed(1) : count(time)} ms`;
-
-export const SIZE_HEADERS = SIZES.map((size) => `${count(size)} sets`);
 
 export async function timed(work: () => unknown): Promise<number> {
   const start = performance.now();
@@ -36,18 +32,8 @@ function percentile(times: number[], share: number): string {
 export const median = (times: number[]): string => percentile(times, 0.5);
 export const p95 = (times: number[]): string => percentile(times, 0.95);
 
-/** A table with a column for each size, from one set of named results for each. */
-export function bySize(title: string, columns: Record<string, string>[]): Table {
-  const rows = Object.keys(columns[0] ?? {}).map((name) => [
-    name,
-    ...columns.map((column) => column[name] ?? ""),
-  ]);
-  return [[title, ...SIZE_HEADERS], ...rows];
-}
-
-export function print(title: string, [header = [], ...rows]: Table): void {
-  const lines = [header, header.map(() => "---"), ...rows].map(
-    (cells) => `| ${cells.join(" | ")} |`,
-  );
-  console.log(`\n## ${title}\n\n${lines.join("\n")}`);
+export function markdown([header = [], ...rows]: Table): string {
+  return [header, header.map(() => "---"), ...rows]
+    .map((row) => `| ${row.join(" | ")} |`)
+    .join("\n");
 }
