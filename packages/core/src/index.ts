@@ -24,6 +24,7 @@ export * from "./known-brands";
 export * from "./limits";
 export * from "./media";
 export * from "./money";
+export * from "./once";
 export * from "./purse";
 export * from "./retirement";
 export * from "./set-number";

@@ -9,6 +9,7 @@ import {
 } from "@studshelf/core";
 import { and, desc, type SQL, sql } from "drizzle-orm";
 import type { PooledDb } from "../db/connection";
+import { given } from "../db/given";
 import { prepareManyRows } from "../db/many-rows";
 import { catalogSets } from "../db/schema/catalog";
 import { catalogSetColumns, isListed } from "./catalog-columns";
@@ -50,9 +51,7 @@ type Ranking = (
 
 export function catalogRanking(db: PooledDb): Ranking {
   const { words, searchName, brandId, setNumber, prominence } = catalogSets;
-  // Subqueries hide the values from the planner, which would scan the table for common words.
-  const given = (name: string, type = "text"): SQL =>
-    sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+  // If the planner saw the words, it would scan the table for common ones.
   const has = (terms: string): SQL => sql`(${words} @@ ${given(terms, "tsquery")})`;
   const phrase = given("phrase");
   const beginsSo = sql`${searchName} between ${phrase} and ${given("pastPhrase")}`;

@@ -1,6 +1,6 @@
 import { type CatalogSet, queryWords, respellingsOf, spellingsOf } from "@studshelf/core";
-import { sql } from "drizzle-orm";
 import type { PooledDb } from "../db/connection";
+import { isAnyGiven } from "../db/given";
 import { wordBeginnings } from "../db/schema/catalog";
 import { catalogRanking } from "./catalog-ranking";
 
@@ -11,9 +11,7 @@ export function catalogSearch(db: PooledDb): CatalogSearch {
   const beginnings = db
     .select()
     .from(wordBeginnings)
-    .where(
-      sql`${wordBeginnings.letters} = any(array(select unnest(${sql.placeholder("spellings")}::text[])))`,
-    )
+    .where(isAnyGiven(wordBeginnings.letters, "spellings"))
     .prepare("word_beginnings");
 
   /** Leaves out those that no word of the catalog begins with. It keeps only plain letters on file. */

@@ -1,7 +1,9 @@
 import { Failure, type ListName } from "@studshelf/core";
 import { eq, sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
+import { given } from "../db/given";
 import { users } from "../db/schema/accounts";
+import { readTogether } from "../db/together";
 import { LIST_TABLES } from "./list-rows";
 
 /** A row's place in the order of pulling. */
@@ -28,21 +30,35 @@ export function standingReader(
   db: Db,
   list: ListName,
 ): (userId: string, at: Position) => Promise<Standing> {
-  const [revision, id] = [sql.placeholder("revision"), sql.placeholder("id")];
+  const asked = sql`unnest(${given("userIds", "uuid[]")}, ${given("revisions", "bigint[]")}, ${given("ids", "uuid[]")})
+    with ordinality as asked (user_id, revision, id, place)`;
   const theirRows = sql`from ${LIST_TABLES[list]} where user_id = users.id`;
-  const standing = db
+  const standings = db
     .select({
+      place: sql`asked.place - 1`.mapWith(Number),
       generation: generationName,
-      rowRevision: sql`coalesce((select revision ${theirRows} and id = ${id}), 0)`.mapWith(Number),
-      hasNewer: sql<boolean>`exists (select ${theirRows} and (revision, id) > (${revision}, ${id}))`,
+      rowRevision: sql`coalesce((select revision ${theirRows} and id = asked.id), 0)`.mapWith(
+        Number,
+      ),
+      hasNewer: sql<boolean>`exists (select ${theirRows} and (revision, id) > (asked.revision, asked.id))`,
     })
     .from(users)
-    .where(eq(users.id, sql.placeholder("userId")))
-    .prepare(`standing_${list}`);
+    .innerJoin(asked, sql`users.id = asked.user_id`)
+    .prepare(`standings_${list}`);
+
+  const read = readTogether(async (positions: readonly (Position & { userId: string })[]) => {
+    const rows = await standings.execute({
+      userIds: positions.map(({ userId }) => userId),
+      revisions: positions.map(({ revision }) => revision),
+      ids: positions.map(({ id }) => id),
+    });
+    const byPlace = new Map(rows.map((row) => [row.place, row]));
+    return positions.map((_, place) => byPlace.get(place));
+  });
   return async (userId, at) => {
-    const [row] = await standing.execute({ userId, ...at });
-    if (!row) throw accountGone();
-    return row;
+    const standing = await read({ ...at, userId });
+    if (!standing) throw accountGone();
+    return standing;
   };
 }
 

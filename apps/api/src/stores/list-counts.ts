@@ -1,4 +1,4 @@
-import { type Counted, type Tally, tallyOf } from "@studshelf/core";
+import { type Counted, onceFor, type Tally, tallyOf } from "@studshelf/core";
 import { and, eq, sql, sum } from "drizzle-orm";
 import type { Db } from "../db/connection";
 import { type StoredCounts, users } from "../db/schema/accounts";
@@ -42,16 +42,24 @@ interface Counter {
   revision: number;
 }
 
+const countsUpdate = onceFor((db: Db) =>
+  db
+    .update(users)
+    .set({ counts: sql`${sql.placeholder("counts")}` })
+    .where(
+      and(eq(users.id, sql.placeholder("userId")), eq(users.revision, sql.placeholder("revision"))),
+    )
+    .prepare("store_counts"),
+);
+
 /** Stores nothing if the user's lists have changed since `revision`. */
 export async function storeCounts(
   db: Db,
-  { userId, revision }: Counter,
+  counter: Counter,
   { entries, tally }: Counts,
 ): Promise<void> {
-  await db
-    .update(users)
-    .set({ counts: { ...tally, byBrand: [...tally.byBrand], entries } })
-    .where(and(eq(users.id, userId), eq(users.revision, revision)));
+  const counts: StoredCounts = { ...tally, byBrand: [...tally.byBrand], entries };
+  await countsUpdate(db).execute({ ...counter, counts });
 }
 
 /** The stored counts or, where a catalog change has cleared them, fresh ones. */

@@ -5,15 +5,17 @@ import {
   keysLackingPieces,
   type ListName,
   mergeBatch,
+  onceFor,
   type Received,
   type User,
 } from "@studshelf/core";
 import { and, eq, sql } from "drizzle-orm";
 import { isAnyOf } from "../db/bulk";
-import { type Db, LOCKS } from "../db/connection";
+import { type Db, LOCKS, type PooledDb } from "../db/connection";
 import { users } from "../db/schema/accounts";
 import { catalogSets } from "../db/schema/catalog";
 import { badgeAwards } from "../db/schema/lists";
+import { inTransaction } from "../db/transaction";
 import { isListed } from "./catalog-columns";
 import { accountGone, generationName } from "./generation";
 import { countsFrom, storeCounts } from "./list-counts";
@@ -36,6 +38,22 @@ const earnedBadges = sql<
   BadgeCode[]
 >`array(select badge_code from ${badgeAwards} where user_id = users.id)`;
 
+/** This locks the user's row, so revisions commit in order and a pull skips none. */
+const raiseRevision = onceFor((tx: Db) =>
+  tx
+    .update(users)
+    .set({ revision: sql`${users.revision} + 1` })
+    .from(sql`pg_advisory_xact_lock_shared(${LOCKS.catalog})`)
+    .where(eq(users.id, sql.placeholder("userId")))
+    .returning({
+      revision: users.revision,
+      counts: users.counts,
+      earned: earnedBadges,
+      generation: generationName,
+    })
+    .prepare("raise_revision"),
+);
+
 async function loadCatalogPieces(tx: Db, keys: string[]): Promise<Map<string, number | null>> {
   if (!keys.length) return new Map();
   const sets = await tx
@@ -46,22 +64,11 @@ async function loadCatalogPieces(tx: Db, keys: string[]): Promise<Map<string, nu
 }
 
 export function pushBatch<L extends ListName>(
-  db: Db,
+  db: PooledDb,
   { user: { id: userId, currency }, batch, ...push }: Push<L>,
 ): Promise<Pushed> {
-  return db.transaction(async (tx) => {
-    // Raising the revision locks the user's row, so revisions commit in order and a pull skips none.
-    const [raised] = await tx
-      .update(users)
-      .set({ revision: sql`${users.revision} + 1` })
-      .from(sql`pg_advisory_xact_lock_shared(${LOCKS.catalog})`)
-      .where(eq(users.id, userId))
-      .returning({
-        revision: users.revision,
-        counts: users.counts,
-        earned: earnedBadges,
-        generation: generationName,
-      });
+  return inTransaction(db, async (tx) => {
+    const [raised] = await raiseRevision(tx).execute({ userId });
     if (!raised) throw accountGone();
     const counter = { userId, revision: raised.revision };
 

@@ -41,6 +41,30 @@ describeContract("Lists", (world) => {
     expect([sentBack.ok, misspelt.error.message]).toEqual([true, expect.stringContaining("staus")]);
   });
 
+  test("pulls that arrive together each get their own answer", async () => {
+    const [first, second, gone] = await Promise.all([1, 2, 3].map(() => world.signUp()));
+    const [early] = await addSets(first, {});
+    const { cursor } = await pull(first);
+    const [[late], [other]] = [await addSets(first, {}), await addSets(second, {})];
+    await gone.api.signOut();
+    const cases = [
+      [first, undefined, [early, late]],
+      [gone, undefined, "signed_out"],
+      [first, (await pull(first)).cursor, []],
+      [second, "nonsense", "invalid"],
+      [first, cursor, [late]],
+      [second, undefined, [other]],
+    ];
+    const many = Array(8).fill(cases).flat();
+    const answers = many.map(([user, since]) =>
+      pull(user, since).then(
+        ({ items }) => items.map(({ id }) => id),
+        ({ code }) => code,
+      ),
+    );
+    expect(await Promise.all(answers)).toEqual(many.map(([, , answer]) => answer));
+  });
+
   test("a bad change blocks no good one, and says what is wrong", async () => {
     const user = await world.signUp();
     const ahead = { ...newSet(), updatedAt: new Date(Date.now() + 120_000).toISOString() };

@@ -4,11 +4,11 @@ import {
   fold,
   joinedWords,
   type OwnedSet,
+  onceFor,
   queryWords,
   type Status,
   setTitle,
 } from "@studshelf/core";
-import { onceFor } from "../sets/memo";
 
 export const SORT_LABELS = { added: "Date added", name: "Name", pieces: "Pieces" } as const;
 

@@ -1,6 +1,6 @@
 import type { Brand } from "@studshelf/core";
+import { onceFor } from "@studshelf/core";
 import { useStored } from "../shelf/shelf-context";
-import { onceFor } from "./memo";
 
 type BrandName = (brandId: string) => string;
 

@@ -1,6 +1,12 @@
-import { type Entry, type OwnedSet, type SetIdentity, setKey, type Wish } from "@studshelf/core";
+import {
+  type Entry,
+  type OwnedSet,
+  onceFor,
+  type SetIdentity,
+  setKey,
+  type Wish,
+} from "@studshelf/core";
 import { useStored } from "../shelf/shelf-context";
-import { onceFor } from "./memo";
 
 /** What the user has of one set. */
 export interface Holding {

@@ -1,4 +1,4 @@
-/** Computes once for each object. Stored lists and entries are replaced, never changed. */
+/** Computes once for each object, which must not change afterwards. */
 export function onceFor<Key extends object, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
