@@ -15,6 +15,7 @@ for (const set of [
   madeUpSet("lego", "91002", "Night Market", { pieces: 320 }),
   madeUpSet("lego", "1476", "Snow Plough"),
   madeUpSet("lego", "2019", "Duck Pond"),
+  madeUpSet("lego", "90000", "Sand Pit"),
   madeUpSet("lego", "612", "Tipper"),
   madeUpSet("mould-king", "95500", "Harbour Crane", { pieces: 1840 }),
   madeUpSet("reobrix", "95500", "Desert Buggy", { pieces: 733 }),
@@ -38,6 +39,7 @@ function judge(texts, certainty = 0.98) {
 
 test.each([
   [["LEGO", "91001"], "lego/91001"],
+  [["LEGO", "90000"], "lego/90000"],
   [["LEGD", "91001"], "lego/91001"],
   [["LEGO", "18+910011476pcs/pzs"], "lego/91001"],
   [["LEGO", "1476", "pcs/pzs", "91001"], "lego/91001"],
@@ -61,6 +63,7 @@ test.each([
   ["a piece count", ["LEGO", "1476 pcs"]],
   ["a piece count above its label", ["LEGO", "1476", "pcs/pzs"]],
   ["an age", ["LEGO", "6-12"]],
+  ["a round number alone", ["90000"]],
   ["a year", ["LEGO", "8+", "2019"]],
   ["another brand's number", ["COBI", "8+", "91001"]],
   ["a number advertised on an unknown set's box", ["LEGO", "91999", "91001"]],

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { createIdentifier, createPhotoDescriber } from "../src";
@@ -33,6 +34,15 @@ test("does not know another model of the same colours, until its photo is added"
   expect(await confidentIds(drawModel(4))).toEqual([]);
   await addPictured("90004", drawModel(4));
   expect(await confidentIds(drawModel(4))).toEqual(["cobi/90004"]);
+});
+
+test("features that were stored in format 1 still match their photo", async () => {
+  const photoFeatures = await readFile(new URL("features-1.bin", import.meta.url));
+  log.push(madeUpSet("cobi", "90006", "Heap", { photoFeatures }));
+  const turned = sharp(await drawModel(6))
+    .rotate(90)
+    .toBuffer();
+  expect(await confidentIds(turned)).toEqual(["cobi/90006"]);
 });
 
 test("knows a copy of a photo that has next to no detail", async () => {

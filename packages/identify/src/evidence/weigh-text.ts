@@ -9,6 +9,8 @@ const WEIGHT = {
   barcode: 16,
   numberByLength: [0, 0, 0, 2, 4, 6, 6.5, 7.5, 8.5],
   yearLikeNumber: 2,
+  /** Prices, weights and distances are often round, and set numbers seldom. */
+  roundNumber: -1,
   onlyMainDigits: -0.5,
   amidOtherText: -1.5,
   perDoubt: -5,
@@ -37,8 +39,12 @@ function weighPrinted(printed: PrintedNumber | undefined): number {
   if (!printed) return 0;
   const { shape, line, standsAlone } = printed;
   const byLength = WEIGHT.numberByLength[Math.min(shape.length, LONG_NUMBER)] ?? 0;
-  const weight = YEAR.test(shape) ? WEIGHT.yearLikeNumber : byLength;
-  return weight + (standsAlone ? 0 : WEIGHT.amidOtherText) + (1 - line.certainty) * WEIGHT.perDoubt;
+  return (
+    (YEAR.test(shape) ? WEIGHT.yearLikeNumber : byLength) +
+    (shape.endsWith("000") ? WEIGHT.roundNumber : 0) +
+    (standsAlone ? 0 : WEIGHT.amidOtherText) +
+    (1 - line.certainty) * WEIGHT.perDoubt
+  );
 }
 
 function weighExactNumber({ number, digits, pieces }: KnownSet, { numbers }: BoxText): number {

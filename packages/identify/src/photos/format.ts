@@ -14,8 +14,8 @@ export interface PhotoSummary {
   roughPlaces: Uint16Array;
 }
 
-/** Raise this with any change to the features or their layout: others are passed over. */
-const FORMAT_VERSION = 3;
+/** Others are passed over, so raising it needs a migration that describes every photo again. */
+const FORMAT_VERSION = 1;
 const SUMMARY_SPOTS = 400;
 const STEPS_PER_PIXEL = 16;
 const ROUGH_PIXELS = 10;

@@ -66,7 +66,7 @@ export function mapsAround(spot: Spot, angle: number): Float32Array {
     const sin = slopeY / slope;
     const strength = Math.sqrt(slope);
     maps[MAP.edgeX * AREA + at] = strength * cos;
-    maps[AREA + at] = strength * sin;
+    maps[MAP.edgeY * AREA + at] = strength * sin;
     maps[MAP.lineX * AREA + at] = strength * (cos * cos - sin * sin);
     maps[MAP.lineY * AREA + at] = strength * 2 * sin * cos;
     maps[MAP.cornerX * AREA + at] = strength * cos * (4 * cos * cos - 3);
