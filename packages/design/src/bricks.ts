@@ -132,7 +132,7 @@ function brandColor(brandId: string): string {
 }
 
 function drawStack(color: string, shape: number, ivoryOnTop: boolean): Cover {
-  const stack = STACKS[shape % STACKS.length] ?? [];
+  const stack = STACKS[shape] ?? [];
   const ivoryLevel = ivoryOnTop ? stack.length - 1 : -1;
   const bricks = stack.map(([x, y, width, depth], z) => ({
     x,
@@ -148,10 +148,16 @@ function drawStack(color: string, shape: number, ivoryOnTop: boolean): Cover {
   };
 }
 
+/** There are only 160 different covers, and a list asks for one with every row. */
+const covers = new Map<string, Cover>();
+
 /** The picture of a set that has no photo: coloured by its brand, shaped by its number. */
 export function drawCover(brandId: string, setNumber: string): Cover {
   const shape = hash(setNumber.toUpperCase());
-  return drawStack(brandColor(brandId), shape, shape % 3 > 0);
+  const traits = [brandColor(brandId), shape % STACKS.length, shape % 3 > 0] as const;
+  const cover = covers.get(traits.join()) ?? drawStack(...traits);
+  covers.set(traits.join(), cover);
+  return cover;
 }
 
 /** The app's own mark: an ivory brick on one in the accent colour. */

@@ -7,7 +7,9 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-const ARRIVAL = { duration: 200, easing: Easing.out(Easing.cubic) };
+export const RISING_MS = 200;
+
+const ARRIVAL = { duration: RISING_MS, easing: Easing.out(Easing.cubic) };
 
 /** A view that slides into place from `from` points below. */
 export function Rising({ from = 24, style, ...view }: ViewProps & { from?: number }): ReactElement {

@@ -3,10 +3,11 @@ import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { layout } from "@/components/layout";
 import { QuietButton } from "@/components/QuietButton";
+import { RISING_MS } from "@/components/Rising";
 import { Txt } from "@/components/Txt";
 import { type Option, useSheets } from "@/components/use-sheets";
 import { countOf, dotted } from "@/format";
-import { type Order, SORT_LABELS } from "./browse";
+import { type Order, prepareOrders, SORT_LABELS } from "./browse";
 import type { Browsing } from "./use-browsing";
 import type { Selection } from "./use-selection";
 
@@ -26,12 +27,18 @@ export function SummaryLine({
   browsing: Browsing;
   selection: Selection;
 }): ReactElement {
-  const { shown, order, setOrder } = browsing;
+  const { all, shown, order, setOrder } = browsing;
   const { choose } = useSheets();
   const { sets, pieces } = useMemo(() => tallyOf(shown), [shown]);
   const current = ORDERS.find(
     ({ value }) => value.by === order.by && value.descending === order.descending,
   )?.label;
+
+  async function chooseOrder(): Promise<void> {
+    // The sorting is done while the user reads the choices.
+    setTimeout(() => prepareOrders(all), RISING_MS);
+    setOrder((await choose("Sort by", ORDERS, current)) ?? order);
+  }
 
   if (selection.ids) {
     const hasAll = selection.sets.length === shown.length;
@@ -58,7 +65,7 @@ export function SummaryLine({
         label={SORT_LABELS[order.by]}
         spoken={`Sort: ${current}`}
         icon={order.descending ? "arrow-down" : "arrow-up"}
-        onPress={async () => setOrder((await choose("Sort by", ORDERS, current)) ?? order)}
+        onPress={chooseOrder}
       />
     </View>
   );

@@ -48,21 +48,33 @@ const nameKey = onceFor((set: OwnedSet): string =>
   searchable(setTitle(set)).replace(/\d+/g, (digits) => digits.padStart(10, "0")),
 );
 
-const SORT_KEYS: Record<Order["by"], (set: OwnedSet) => string | number> = {
-  added: (set) => set.addedAt,
-  name: nameKey,
-  pieces: (set) => set.pieces,
+type Sorter = (sets: readonly OwnedSet[]) => readonly OwnedSet[];
+
+function ascendingBy(keyOf: (set: OwnedSet) => string | number): Sorter {
+  return onceFor((sets) =>
+    sets
+      .map((set) => ({ set, key: keyOf(set) }))
+      .sort((a, b) => ((a.key === b.key ? a.set.id < b.set.id : a.key < b.key) ? -1 : 1))
+      .map(({ set }) => set),
+  );
+}
+
+const SORTERS: Record<Order["by"], Sorter> = {
+  added: ascendingBy((set) => set.addedAt),
+  name: ascendingBy(nameKey),
+  pieces: ascendingBy((set) => set.pieces),
 };
 
-export function sortSets(sets: readonly OwnedSet[], { by, descending }: Order): OwnedSet[] {
-  const direction = descending ? -1 : 1;
-  const keyOf = SORT_KEYS[by];
-  return sets
-    .map((set) => ({ set, key: keyOf(set) }))
-    .sort((a, b) =>
-      (a.key === b.key ? a.set.id < b.set.id : a.key < b.key) ? -direction : direction,
-    )
-    .map(({ set }) => set);
+export function sortSets(
+  sets: readonly OwnedSet[],
+  { by, descending }: Order,
+): readonly OwnedSet[] {
+  const sorted = SORTERS[by](sets);
+  return descending ? sorted.toReversed() : sorted;
+}
+
+export function prepareOrders(sets: readonly OwnedSet[]): void {
+  for (const sort of Object.values(SORTERS)) sort(sets);
 }
 
 export function filterSets(
