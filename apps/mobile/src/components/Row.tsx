@@ -40,7 +40,7 @@ export function RowText({
   return (
     <View style={layout.fill}>
       <Txt tone={tone}>{label}</Txt>
-      {hint && (
+      {Boolean(hint) && (
         <Txt kind="note" tone="secondary">
           {hint}
         </Txt>

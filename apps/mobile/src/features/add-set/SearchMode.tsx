@@ -81,7 +81,9 @@ export function SearchMode({
             title="No sets found"
             text="Try fewer words, or enter the set by hand."
           >
-            {brand.value && <Button label="Search all brands" onPress={() => brand.onChange("")} />}
+            {Boolean(brand.value) && (
+              <Button label="Search all brands" onPress={() => brand.onChange("")} />
+            )}
           </Blank>
         )}
       </Remote>
