@@ -5,8 +5,9 @@ import type { Fit } from "./photos/compare";
 import type { Sight } from "./photos/features";
 import type { Lead } from "./photos/photo-index";
 import { checkImage, decodeImage, type Picture } from "./picture";
+import type * as Fitter from "./workers/fit";
 import type * as Matcher from "./workers/matcher";
-import { createPool } from "./workers/pool";
+import { createPool, type Pool } from "./workers/pool";
 import type * as Reader from "./workers/reader";
 
 export interface Identifier {
@@ -22,10 +23,17 @@ interface IdentifierOptions {
   capacity?: number;
 }
 
+interface Matched {
+  sight: Sight;
+  leads: Lead[];
+  fits: Fit[];
+}
+
 /** The last in a full queue still gets its answer within the app's 8 seconds. */
 const DEFAULT_CAPACITY = 6;
 const RETRY_AFTER_SECONDS = 5;
 const ONE_THREAD = { minThreads: 1, maxThreads: 1 };
+const LEADS_PER_TASK = 5;
 const BLANK: Picture = { width: 1, height: 1, pixels: new Uint8Array(3) };
 
 /** Starts no thread and loads no model until it is first used. */
@@ -47,25 +55,42 @@ export function createIdentifier(
     }
   }
 
-  async function follow(sight: Sight, leads: Lead[]): Promise<Fit[]> {
+  /** The reader's thread joins in once it has finished `reading`. */
+  async function follow(sight: Sight, leads: Lead[], reading: Promise<unknown>): Promise<Fit[]> {
     const photos = await source.wholeFeatures(leads.map(({ setId }) => setId));
-    return matcher.run("fit", { sight, leads, photos });
+    const waiting = leads.flatMap((lead) => {
+      const features = photos.get(lead.setId);
+      return features ? { ...lead, features } : [];
+    });
+    const tasks: Promise<Fit[]>[] = [];
+    async function workOn(thread: Pool<typeof Fitter>): Promise<void> {
+      while (waiting.length) {
+        tasks.push(thread.run("fit", { sight, leads: waiting.splice(0, LEADS_PER_TASK) }));
+        await tasks.at(-1);
+      }
+    }
+    await Promise.all([workOn(matcher), reading.then(() => workOn(reader))]);
+    return (await Promise.all(tasks)).flat();
   }
 
-  async function matchPhotos(picture: Picture): Promise<{ sight: Sight; fits: Fit[] }> {
+  async function matchPhotos(picture: Picture, reading: Promise<unknown>): Promise<Matched> {
     await catchUp();
     const { sight, leads } = await matcher.run("look", picture);
-    return { sight, fits: await follow(sight, leads) };
+    return { sight, leads, fits: await follow(sight, leads, reading) };
   }
 
   async function examine(picture: Picture): Promise<Identification[]> {
-    const [reading, { sight, fits }, brands] = await Promise.all([
-      reader.run("read", picture),
-      matchPhotos(picture),
+    const beingRead = reader.run("read", picture);
+    const [reading, { sight, leads, fits }, brands] = await Promise.all([
+      beingRead,
+      matchPhotos(picture, beingRead),
       source.brands(),
     ]);
-    const fitsByText = await follow(sight, await matcher.run("leadsInText", { reading, brands }));
-    return matcher.run("judge", { reading, brands, sight, fits: [...fits, ...fitsByText] });
+    const byText = (await matcher.run("leadsInText", { reading, brands })).filter(
+      ({ setId, turn }) => !leads.some((lead) => lead.setId === setId && lead.turn === turn),
+    );
+    fits.push(...(await follow(sight, byText, beingRead)));
+    return matcher.run("judge", { reading, brands, sight, fits });
   }
 
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {

@@ -3,13 +3,14 @@ import type { CatalogPage } from "../catalog-source";
 import { sortReading } from "../evidence/box-text";
 import { KnownSets } from "../evidence/known-sets";
 import { type Identification, rankSuspects, verdictOn } from "../evidence/verdict";
-import { compareFits, type Fit, fitPhoto } from "../photos/compare";
+import { compareFits, type Fit } from "../photos/compare";
 import { sightOf } from "../photos/extract";
 import type { Sight } from "../photos/features";
-import { decodeFeatures } from "../photos/format";
 import { type Lead, PhotoIndex } from "../photos/photo-index";
 import type { Picture } from "../picture";
 import { quarterTurnsOf, type Reading } from "../reading/reading";
+
+export { fit } from "./fit";
 
 interface Read {
   reading: Reading;
@@ -52,14 +53,6 @@ export function leadsInText({ reading, brands }: Read): Lead[] {
   return rankSuspects(knownSets, sortReading(reading, brands), new Map())
     .slice(0, LEADS_BY_TEXT)
     .map(({ set }) => ({ setId: set.id, turn }));
-}
-
-export function fit({ sight, leads, photos }: Seen & { photos: Map<string, Uint8Array> }): Fit[] {
-  return leads.flatMap((lead) => {
-    const bytes = photos.get(lead.setId);
-    const photo = bytes && decodeFeatures(bytes);
-    return photo ? [fitPhoto(sight, lead, photo)] : [];
-  });
 }
 
 export function judge({
